@@ -1,0 +1,27 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const esModulePackages = ['immer', 'react-redux', '@reduxjs/toolkit', '@shopify/flash-list', 'entities', 'nanoid'].join(
+  '|',
+);
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      transformIgnorePatterns: [`/node_modules/(?!(entities|nanoid|expo/virtual)/)`],
+    },
+    {
+      displayName: 'native',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver',
+      testMatch: ['<rootDir>/test/**/*.test.tsx'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setUpNativeMocks.js'],
+      transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', `(?!(${esModulePackages}|`),
+      ),
+    },
+  ],
+};

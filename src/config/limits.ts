@@ -1,0 +1,8 @@
+export const MAX_NAME_LENGTH = 80;
+export const MAX_NOTES_LENGTH = 2000;
+export const MAX_QUANTITY = 9999;
+export const MAX_REMINDER_LEAD_DAYS = 60;
+export const DEFAULT_REMINDER_LEAD_DAYS = 3;
+export const MAX_TYPED_INGREDIENTS_LENGTH = 6000;
+export const MAX_AVOIDED_TERM_LENGTH = 60;
+export const MAX_AVOIDED_TERM_COUNT = 100;

@@ -1,0 +1,34 @@
+/** The 14 allergens of Regulation (EU) 1169/2011, Annex II. The database tag is `en:` followed by the id. */
+export const ALLERGENS = [
+  'gluten',
+  'crustaceans',
+  'eggs',
+  'fish',
+  'peanuts',
+  'soybeans',
+  'milk',
+  'nuts',
+  'celery',
+  'mustard',
+  'sesame-seeds',
+  'sulphur-dioxide-and-sulphites',
+  'lupin',
+  'molluscs',
+] as const;
+export type Allergen = (typeof ALLERGENS)[number];
+
+export type AlertStatus = 'contains' | 'mayContain' | 'noneListed' | 'noData';
+
+export type AlertSubject = { kind: 'allergen'; allergen: Allergen } | { kind: 'avoidedTerm'; term: string };
+
+export interface AlertMatch {
+  subject: AlertSubject;
+  status: 'contains' | 'mayContain';
+}
+
+/** One product checked against the user's selected allergens and avoided terms. */
+export interface AlertResult {
+  /** The most severe status over all selected subjects. */
+  status: AlertStatus;
+  matches: AlertMatch[];
+}
