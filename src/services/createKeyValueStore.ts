@@ -1,0 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { KeyValueStore } from '../types/keyValueStore';
+
+export function createKeyValueStore(): KeyValueStore {
+  return AsyncStorage;
+}

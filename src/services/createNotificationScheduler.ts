@@ -1,0 +1,5 @@
+import type { NotificationScheduler } from '../types/notificationScheduler';
+
+export function createNotificationScheduler(): NotificationScheduler {
+  return { isAvailable: false };
+}

@@ -1,0 +1,3 @@
+export function createFakeProductSource() {
+  return { fetchProduct: async () => ({ kind: 'notFound' as const }) };
+}
