@@ -1,0 +1,133 @@
+import { BottomSheetModal, BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { useCallback, useContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { defineStyles } from '../theme/defineStyles';
+import { FADE_DURATION_MS, RADII, SPACING } from '../theme/metrics';
+import { AppText } from './AppText';
+import { DiscardDialog } from './DiscardDialog';
+import { IconButton } from './IconButton';
+import { RegisterSheetContext } from './SheetHost';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** When true, closing asks before it discards the input. */
+  hasUnsavedChanges?: boolean;
+  /** Rendered in a portal outside the navigators, so navigation hooks are unavailable in it. */
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet; open while mounted. The portal delivers props one render late, which moves the caret of a controlled
+ * input: keep the input's state in a component inside `children`, or pass `defaultValue`.
+ */
+export function Sheet({ title, onClose, hasUnsavedChanges = false, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const safeAreaInsets = useSafeAreaInsets();
+  const registerSheet = useContext(RegisterSheetContext);
+  const modalRef = useRef<BottomSheetModal>(null);
+  const closeHandlerRef = useRef<() => void>(undefined);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  // The library reports a dismissal after unmounting too, when `onClose` could close the next sheet.
+  useEffect(() => {
+    closeHandlerRef.current = hasUnsavedChanges ? () => setIsConfirming(true) : onClose;
+    return () => {
+      closeHandlerRef.current = undefined;
+    };
+  });
+  const requestClose = useCallback(() => {
+    closeHandlerRef.current?.();
+    return true;
+  }, []);
+
+  useEffect(() => {
+    modalRef.current?.present();
+    return registerSheet();
+  }, [registerSheet]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    return BackHandler.addEventListener('hardwareBackPress', requestClose).remove;
+  }, [requestClose]);
+
+  const renderBackdrop = useCallback(
+    () => (
+      <Animated.View aria-hidden entering={FadeIn.duration(FADE_DURATION_MS)} style={StyleSheet.absoluteFill}>
+        <Pressable tabIndex={-1} onPress={requestClose} style={styles.backdrop} />
+      </Animated.View>
+    ),
+    [requestClose, styles],
+  );
+
+  return (
+    <>
+      <BottomSheetModal
+        ref={modalRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        topInset={safeAreaInsets.top + 12}
+        enablePanDownToClose={!hasUnsavedChanges}
+        keyboardBlurBehavior="restore"
+        handleComponent={SheetHandle}
+        backgroundComponent={SheetBackground}
+        backdropComponent={renderBackdrop}
+        onDismiss={requestClose}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={requestClose}
+            style={[styles.content, { paddingBottom: safeAreaInsets.bottom + SPACING.gutter }]}
+          >
+            <View style={styles.header}>
+              <AppText variant="title" headingLevel={1} style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={requestClose} />
+            </View>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheetModal>
+      {isConfirming && <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirming(false)} />}
+    </>
+  );
+}
+
+// The library's handle and background both have the role `adjustable` and untranslated labels.
+function SheetHandle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+const useStyles = defineStyles((palette) => ({
+  backdrop: { flex: 1, backgroundColor: palette.backdrop },
+  background: {
+    pointerEvents: 'none',
+    backgroundColor: palette.surface,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 8,
+    backgroundColor: palette.neutral.outline,
+    borderRadius: RADII.round,
+  },
+  content: { gap: SPACING.cardGap, paddingHorizontal: SPACING.gutter },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  title: { flex: 1 },
+}));
