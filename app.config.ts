@@ -1,0 +1,12 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const config: ExpoConfig = {
+  name: 'Shelfpeek',
+  slug: 'shelfpeek',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+};
+
+export default config;

@@ -1,0 +1,34 @@
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** The screens of the stack inside each tab. `Home` is the tab's own screen. */
+export type TabStackRoutes = {
+  Home: undefined;
+  /** `isNewScan` is true when a scan opened the screen, which then announces and vibrates for the result. */
+  ProductDetail: { barcode: string; isNewScan?: boolean };
+  Explanation: { barcode: string };
+  Comparison: { barcodes: string[] };
+  ShoppingList: undefined;
+  AlertSettings: undefined;
+  Privacy: undefined;
+};
+
+export type TabName = 'scan' | 'history' | 'inventory' | 'settings';
+
+export type TabRoutes = Record<TabName, NavigatorScreenParams<TabStackRoutes> | undefined>;
+
+/** The screens that cover the tab bar. */
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** `itemId` edits an item; `barcode` prefills a new one; neither opens an empty form. */
+  InventoryItem: { itemId?: string; barcode?: string };
+  TypedLabel: { barcode: string };
+  BatchSummary: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
+
+export type TabScreenProps<Name extends keyof TabStackRoutes> = CompositeScreenProps<
+  NativeStackScreenProps<TabStackRoutes, Name>,
+  RootScreenProps<'Tabs'>
+>;

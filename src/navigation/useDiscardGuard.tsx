@@ -1,0 +1,35 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
+import { DiscardDialog } from '../components/DiscardDialog';
+
+interface DiscardGuard {
+  /** Must be rendered by the screen. */
+  discardDialog: ReactNode;
+  /** Goes back without asking, after the form has been saved or its record deleted. */
+  closeForm(): void;
+}
+
+/** Asks before any navigation removes a form screen while `hasUnsavedChanges` is true. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const isClosing = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    if (isClosing.current) navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
+  });
+
+  return {
+    discardDialog: blockedAction && (
+      <DiscardDialog
+        onDiscard={() => navigation.dispatch(blockedAction)}
+        onCancel={() => setBlockedAction(undefined)}
+      />
+    ),
+    closeForm: () => {
+      isClosing.current = true;
+      navigation.goBack();
+    },
+  };
+}
