@@ -32,3 +32,11 @@ export interface AlertResult {
   status: AlertStatus;
   matches: AlertMatch[];
 }
+
+export interface AllergenReport {
+  contains: Allergen[];
+  /** Excludes the members of `contains`. */
+  mayContain: Allergen[];
+  /** False when no readable ingredient list exists, so the absence of an allergen means nothing. */
+  hasData: boolean;
+}

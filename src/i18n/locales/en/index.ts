@@ -5,6 +5,7 @@ import compare from './compare.json';
 import history from './history.json';
 import inventory from './inventory.json';
 import onboarding from './onboarding.json';
+import privacy from './privacy.json';
 import product from './product.json';
 import reminders from './reminders.json';
 import scan from './scan.json';
@@ -20,6 +21,7 @@ export const en = {
   history,
   inventory,
   onboarding,
+  privacy,
   product,
   reminders,
   scan,

@@ -1,0 +1,8 @@
+/** Caches the result of `compute` for as long as its immutable argument is reachable. */
+export function memoizeByReference<Key extends object, Result>(compute: (key: Key) => Result): (key: Key) => Result {
+  const results = new WeakMap<Key, Result>();
+  return (key) => {
+    if (!results.has(key)) results.set(key, compute(key));
+    return results.get(key) as Result;
+  };
+}
