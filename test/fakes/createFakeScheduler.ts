@@ -1,3 +1,1 @@
-export function createFakeScheduler() {
-  return { isAvailable: false };
-}
+export { createMemoryScheduler as createFakeScheduler } from '../../dev/notifications/createMemoryScheduler';

@@ -2,12 +2,21 @@ import type { AppServices } from '../../types/appServices';
 import type { Persistence } from '../persistence/createPersistence';
 import type { BackgroundWorker, StoreAccess } from '../storeTypes';
 
-export type NotificationSync = BackgroundWorker;
+export interface NotificationSync extends BackgroundWorker {
+  /** Removes every scheduled and every delivered notification. */
+  clearNotifications(): Promise<void>;
+}
 
 export function createNotificationSync(
-  _services: AppServices,
+  { notificationScheduler: scheduler }: AppServices,
   _store: StoreAccess,
   _persistence: Persistence,
 ): NotificationSync {
-  return { start: () => undefined, stop: () => undefined };
+  return {
+    start: () => undefined,
+    stop: () => undefined,
+    clearNotifications: async () => {
+      if (scheduler.isAvailable) await scheduler.clearNotifications();
+    },
+  };
 }
