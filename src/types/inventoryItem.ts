@@ -2,6 +2,11 @@ import { z } from 'zod';
 import { MAX_QUANTITY, MAX_REMINDER_LEAD_DAYS } from '../config/limits';
 import { barcodeSchema, calendarDateSchema, idSchema, timestampSchema } from './fields';
 
+/** The units that the form offers. A stored `unit` can be any text. */
+export const UNITS = ['pcs', 'pack', 'bottle', 'can', 'jar', 'box', 'bag', 'roll', 'kg', 'g', 'l', 'ml'] as const;
+export type Unit = (typeof UNITS)[number];
+export const DEFAULT_UNIT: Unit = 'pcs';
+
 const quantitySchema = z.int().min(0).max(MAX_QUANTITY);
 
 /** Packs of one product that share their dates. Several items of one product form an inventory group. */
@@ -19,7 +24,24 @@ export const inventoryItemSchema = z.object({
   notes: z.string().optional(),
   notificationIds: z.array(z.string()),
   lowStockNotified: z.boolean(),
+  /** True while a product created without the form has only been added to: undoing every addition then removes it. */
+  isProvisional: z.boolean().optional(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
 export type InventoryItem = z.infer<typeof inventoryItemSchema>;
+
+/** The fields that the Inventory Item form saves. */
+export type ItemDraft = Omit<
+  InventoryItem,
+  'id' | 'notificationIds' | 'lowStockNotified' | 'isProvisional' | 'createdAt' | 'updatedAt'
+>;
+
+/** A change of quantity, with enough of its item to revert it after the item has been removed. */
+export const packChangeSchema = inventoryItemSchema.pick({ expiryDate: true, reminderLeadDays: true }).extend({
+  groupKey: z.string(),
+  itemId: idSchema,
+  /** Positive for added packs, negative for consumed packs. */
+  delta: z.int().min(-MAX_QUANTITY).max(MAX_QUANTITY),
+});
+export type PackChange = z.infer<typeof packChangeSchema>;
