@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { IMAGE_URL_PATTERN } from '../config/productDatabases';
 import { barcodeSchema, timestampSchema } from './fields';
 import { LABEL_LANGUAGES } from './language';
 
@@ -25,17 +26,23 @@ const nutritionBasisSchema = z.enum(['100g', '100ml']);
 export type NutritionBasis = z.infer<typeof nutritionBasisSchema>;
 
 const translationsSchema = z.partialRecord(z.enum(LABEL_LANGUAGES), z.string());
+export type Translations = z.infer<typeof translationsSchema>;
 
-/** The fields that a database supplies. A refetch replaces all of them and nothing else. */
+/** An address outside the databases' domains is dropped, whether it comes from a response or from a backup file. */
+const imageUrlSchema = z.string().regex(IMAGE_URL_PATTERN).optional().catch(undefined);
+
+/** The fields that a database supplies. A refetch changes no other field. */
 export const fetchedProductSchema = z.object({
   source: z.enum(['food', 'beauty', 'user']),
   /** Empty when the record has no name in any language. */
   name: z.string(),
   brand: z.string().optional(),
   type: z.enum(PRODUCT_TYPES),
-  imageUrl: z.string().optional(),
-  thumbnailUrl: z.string().optional(),
+  imageUrl: imageUrlSchema,
+  thumbnailUrl: imageUrlSchema,
   ingredientsText: z.string().optional(),
+  /** True when the ingredient list exceeded the size limit, so that only its beginning is stored. */
+  isIngredientsTruncated: z.boolean().optional(),
   /** ISO 639-1 code of `ingredientsText`, as the record declares it. */
   language: z.string().optional(),
   /** Translations that differ from `name`. */

@@ -1,0 +1,36 @@
+import { AxiosError, create as createHttpClient, isAxiosError } from 'axios';
+import type { ProductDatabase, ProductSource } from '../../types/productSource';
+import { parseProductResponse } from './parseProductResponse';
+import { REQUESTED_FIELDS } from './responseSchema';
+
+interface Options {
+  origins: Record<ProductDatabase, string>;
+  timeoutMs: number;
+  userAgent: string | undefined;
+}
+
+export function createHttpProductSource({ origins, timeoutMs, userAgent }: Options): ProductSource {
+  const client = createHttpClient({
+    timeout: timeoutMs,
+    transitional: { clarifyTimeoutError: true },
+    validateStatus: null,
+    // React Native stores and sends cookies unless this is false.
+    withCredentials: false,
+    // iOS and browsers send the user's languages unless Accept-Language is set.
+    headers: { Accept: 'application/json', 'Accept-Language': '*', ...(userAgent && { 'User-Agent': userAgent }) },
+  });
+
+  return {
+    fetchProduct: async (database, barcode) => {
+      const path = `/api/v2/product/${encodeURIComponent(barcode)}.json?fields=${REQUESTED_FIELDS.join(',')}`;
+      try {
+        const { status, data } = await client.get<unknown>(origins[database] + path);
+        if (status === 200 || status === 404) return parseProductResponse(data, database);
+        return { kind: 'failed', cause: status === 429 ? 'rateLimited' : 'server' };
+      } catch (error) {
+        const isTimeout = isAxiosError(error) && error.code === AxiosError.ETIMEDOUT;
+        return { kind: 'failed', cause: isTimeout ? 'timeout' : 'network' };
+      }
+    },
+  };
+}
