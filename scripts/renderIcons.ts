@@ -1,6 +1,5 @@
 import { chromium } from '@playwright/test';
 import { PALETTES, type Palette } from '../src/theme/palette';
-import { getLaunchOptions } from '../test/e2e/support/chromium';
 
 interface IconFile {
   name: string;
@@ -59,7 +58,7 @@ const ICON_FILES: IconFile[] = [
 ];
 
 async function renderIcons(): Promise<void> {
-  const browser = await chromium.launch(getLaunchOptions());
+  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
   const page = await browser.newPage();
   for (const { name, pixelSize, viewSize, content } of ICON_FILES) {
     const viewBox = [-viewSize / 2, -viewSize / 2, viewSize, viewSize].join(' ');

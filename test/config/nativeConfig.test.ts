@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { INTERFACE_LANGUAGES } from '../../src/types/language';
 
 const config = JSON.parse(
@@ -61,7 +62,7 @@ test('removes the metrics uploader of ML Kit', () => {
 
 test('has a camera prompt in every interface language', () => {
   const prompts = INTERFACE_LANGUAGES.map(
-    (language) => require(`../../${config.locales[language]}`).ios.NSCameraUsageDescription,
+    (language) => JSON.parse(readFileSync(config.locales[language], 'utf8')).ios.NSCameraUsageDescription,
   );
   expect(new Set(prompts).size).toBe(INTERFACE_LANGUAGES.length);
   // Expo writes the prompts into InfoPlist.strings between double quotes.
