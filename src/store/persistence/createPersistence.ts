@@ -77,6 +77,7 @@ export function createPersistence({ keyValueStore, device }: AppServices, store:
 
   async function loadRemainingRecords(): Promise<void> {
     await loader?.loadRemainingRecords();
+    loader?.cancelLoad();
     loader = undefined;
     store.dispatch(loadCompleted());
     if (subscriptions.length > 0) compactLog();
