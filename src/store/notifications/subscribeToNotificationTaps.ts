@@ -1,0 +1,13 @@
+import type { Unsubscribe } from '../../types/appServices';
+import { selectItem } from '../inventory/inventorySelectors';
+import type { AppThunk } from '../storeTypes';
+
+/** Calls `listener` on each tap, with `undefined` when the notification covers several items or its item is deleted. */
+export function subscribeToNotificationTaps(
+  listener: (itemId: string | undefined) => void,
+): AppThunk<Unsubscribe | undefined> {
+  return (_dispatch, getState, { services: { notificationScheduler: scheduler } }) =>
+    scheduler.isAvailable
+      ? scheduler.subscribeToTaps((itemId) => listener(selectItem(getState(), itemId)?.id))
+      : undefined;
+}
