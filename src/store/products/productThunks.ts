@@ -16,8 +16,8 @@ function saveUserFields(barcode: string, fields: UserFields): AppThunk<Promise<v
   };
 }
 
-/** Overrides the name and the type. A blank `name` removes the name override. */
-export function editProduct(edit: { barcode: string; name: string; type: ProductType }): AppThunk<Promise<void>> {
+/** Overrides the name and the type. A blank `name` or an absent `type` removes that override. */
+export function editProduct(edit: { barcode: string; name: string; type?: ProductType }): AppThunk<Promise<void>> {
   return saveUserFields(edit.barcode, { userName: edit.name.trim() || undefined, userType: edit.type });
 }
 
