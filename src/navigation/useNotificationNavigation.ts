@@ -1,7 +1,7 @@
 import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAppDispatch } from '../hooks/useAppStore';
-import { subscribeToNotificationTaps } from '../store/notifications/subscribeToNotificationTaps';
+import { subscribeToNotificationTaps } from '../store/notifications/notificationThunks';
 import type { RootRoutes } from './routes';
 
 type RootNavigation = NavigationContainerRef<RootRoutes>;

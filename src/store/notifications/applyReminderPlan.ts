@@ -31,6 +31,7 @@ export async function applyReminderPlan(
   plan: ReminderPlan,
   shouldRescheduleAll: boolean,
 ): Promise<void> {
+  const expectedNotifications = plan.notifications.map((planned) => composeReminder(store.getState(), planned));
   const existingNotifications = await scheduler.listScheduled();
   const existingById = new Map(existingNotifications.map((notification) => [notification.id, notification]));
   const plannedIds = new Set(plan.notifications.map(({ id }) => id));
@@ -41,9 +42,8 @@ export async function applyReminderPlan(
     if (plan.overdueIds.has(notification.id)) await scheduler.presentNotification(notification);
   }
 
-  async function upsertNotification(planned: PlannedNotification): Promise<void> {
-    const expected = composeReminder(store.getState(), planned);
-    const existing = existingById.get(planned.id);
+  async function upsertNotification(expected: ScheduledNotification): Promise<void> {
+    const existing = existingById.get(expected.id);
     if (shouldRescheduleAll || COMPARED_KEYS.some((key) => existing?.[key] !== expected[key])) {
       await scheduler.scheduleNotification(expected);
     }
@@ -53,7 +53,7 @@ export async function applyReminderPlan(
   const removals = await Promise.allSettled(
     existingNotifications.filter(({ id }) => !plannedIds.has(id)).map(removeNotification),
   );
-  const upserts = await Promise.allSettled(plan.notifications.map(upsertNotification));
+  const upserts = await Promise.allSettled(expectedNotifications.map(upsertNotification));
   updateNotificationIds(
     store,
     plan.notifications.filter(({ id }, index) => upserts[index]?.status === 'fulfilled' || existingById.has(id)),

@@ -11,3 +11,12 @@ export function subscribeToNotificationTaps(
       ? scheduler.subscribeToTaps((itemId) => listener(selectItem(getState(), itemId)?.id))
       : undefined;
 }
+
+export function getSchedulerAvailability(): AppThunk<boolean> {
+  return (_dispatch, _getState, { services }) => services.notificationScheduler.isAvailable;
+}
+
+/** Runs a pass without waiting for a change to the state. */
+export function reconcileNotifications(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { notificationSync }) => notificationSync.reconcileNotifications();
+}
