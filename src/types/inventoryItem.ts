@@ -18,6 +18,8 @@ export const inventoryItemSchema = z.object({
   quantity: quantitySchema,
   unit: z.string(),
   lowStockThreshold: quantitySchema.optional(),
+  /** How many the user last chose to buy on the shopping list. */
+  restockCount: quantitySchema.min(1).optional(),
   expiryDate: calendarDateSchema.optional(),
   warrantyEndDate: calendarDateSchema.optional(),
   reminderLeadDays: z.int().min(0).max(MAX_REMINDER_LEAD_DAYS),
@@ -34,7 +36,7 @@ export type InventoryItem = z.infer<typeof inventoryItemSchema>;
 /** The fields that the Inventory Item form saves. */
 export type ItemDraft = Omit<
   InventoryItem,
-  'id' | 'notificationIds' | 'lowStockNotified' | 'isProvisional' | 'createdAt' | 'updatedAt'
+  'id' | 'restockCount' | 'notificationIds' | 'lowStockNotified' | 'isProvisional' | 'createdAt' | 'updatedAt'
 >;
 
 /** A change of quantity, with enough of its item to revert it after the item has been removed. */

@@ -28,7 +28,15 @@ export function replaceItems(...replacements: GroupReplacement[]): ReturnType<ty
     if (!nextGroup) return [];
     const { name, unit, threshold: lowStockThreshold, isLow } = nextGroup;
     const lowStockNotified = isLow && Boolean(group?.lowStockNotified);
-    return removeEmptyItems(items).map((item) => ({ ...item, name, unit, lowStockThreshold, lowStockNotified }));
+    const restockCount = [...items, ...(group?.items ?? [])].find((item) => item.restockCount)?.restockCount;
+    return removeEmptyItems(items).map((item) => ({
+      ...item,
+      name,
+      unit,
+      lowStockThreshold,
+      restockCount,
+      lowStockNotified,
+    }));
   });
   return itemsChanged({
     savedItems: nextItems
