@@ -1,8 +1,9 @@
 import type { TextRange } from '../../types/score';
 import { findNegations } from './negation';
 import { createPhraseIndex, type PhraseHit, type TermsByLanguage } from './phraseIndex';
+import { getQualifierScope } from './qualifierScope';
 import { containsStrictly, keepLongestHits } from './spans';
-import { Boundary, type TokenizedText } from './tokenize';
+import type { TokenizedText } from './tokenize';
 
 export interface ConceptVocabulary {
   terms: TermsByLanguage;
@@ -10,6 +11,10 @@ export interface ConceptVocabulary {
   lookalikes?: TermsByLanguage;
   /** Cancel the terms of this concept that stand within four words in the same ingredient: "decaffeinated". */
   qualifiers?: TermsByLanguage;
+  /** Qualifiers that cancel only the terms after them: "vinaigre". */
+  leadingQualifiers?: TermsByLanguage;
+  /** Qualifiers that cancel only the terms up to two words before them: "vinegar". */
+  trailingQualifiers?: TermsByLanguage;
 }
 
 export type Vocabulary<Concept extends string = string> = Readonly<Record<Concept, ConceptVocabulary>>;
@@ -30,29 +35,16 @@ export interface Matcher<Concept extends string = string> {
 
 type Hit<Concept> = PhraseHit<{ concept: Concept; role: keyof ConceptVocabulary }>;
 
-const QUALIFIER_DISTANCE = 4;
-
-/** The inclusive token range that a qualifier covers: it ends at punctuation, a conjunction or "with". */
-function getQualifierScope(source: TokenizedText, hit: Hit<string>): [number, number] {
-  const { roles } = findNegations(source);
-  const canInclude = (index: number, boundaryIndex: number): boolean => {
-    const role = roles.get(index);
-    const isJoined = (source.tokens[boundaryIndex]?.boundary ?? Boundary.sentence) <= Boundary.space;
-    return isJoined && role !== 'conjunction' && role !== 'affirmation';
-  };
-  let { firstToken: first, lastToken: last } = hit;
-  while (hit.firstToken - first < QUALIFIER_DISTANCE && canInclude(first - 1, first)) first -= 1;
-  while (last - hit.lastToken < QUALIFIER_DISTANCE && canInclude(last + 1, last + 1)) last += 1;
-  return [first, last];
-}
+const ROLES = ['terms', 'lookalikes', 'qualifiers', 'leadingQualifiers', 'trailingQualifiers'] as const;
 
 /** Lists, for each token, the lookalikes and qualifiers that can exclude a term there. */
 function indexExclusions(source: TokenizedText, hits: readonly Hit<string>[]): Map<number, Hit<string>[]> {
   const exclusionsByToken = new Map<number, Hit<string>[]>();
   for (const hit of hits) {
-    if (hit.value.role === 'terms') continue;
+    const { role } = hit.value;
+    if (role === 'terms') continue;
     const [first, last] =
-      hit.value.role === 'qualifiers' ? getQualifierScope(source, hit) : [hit.firstToken, hit.lastToken];
+      role === 'lookalikes' ? [hit.firstToken, hit.lastToken] : getQualifierScope(source, hit, role);
     for (let index = first; index <= last; index += 1) {
       const exclusions = exclusionsByToken.get(index) ?? [];
       exclusions.push(hit);
@@ -68,7 +60,7 @@ function isExcluded(source: TokenizedText, hit: Hit<string>, exclusionsByToken: 
   for (let index = hit.firstToken; index <= hit.lastToken; index += 1) {
     for (const exclusion of exclusionsByToken.get(index) ?? []) {
       if (exclusion.value.concept !== hit.value.concept || containsStrictly(hit, exclusion)) continue;
-      if (exclusion.value.role === 'qualifiers' || (exclusion.from < hit.to && hit.from < exclusion.to)) return true;
+      if (exclusion.value.role !== 'lookalikes' || (exclusion.from < hit.to && hit.from < exclusion.to)) return true;
     }
   }
   return false;
@@ -97,7 +89,7 @@ export function createMatcher<Concept extends string>(vocabulary: Vocabulary<Con
   const analyzeText: Matcher<Concept>['analyzeText'] = (source) => {
     findHits ??= createPhraseIndex(
       (Object.keys(vocabulary) as Concept[]).flatMap((concept) =>
-        (['terms', 'lookalikes', 'qualifiers'] as const).map((role) => ({
+        ROLES.map((role) => ({
           value: { concept, role },
           terms: vocabulary[concept][role],
           spansLines: role === 'terms',
