@@ -1,8 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const esModulePackages = ['immer', 'react-redux', '@reduxjs/toolkit', '@shopify/flash-list', 'entities', 'nanoid'].join(
-  '|',
-);
+const esModulePackages = ['immer', 'react-redux', '@reduxjs/toolkit', '@shopify/flash-list', 'entities'].join('|');
 
 module.exports = {
   testTimeout: 60_000,
@@ -11,7 +9,7 @@ module.exports = {
       displayName: 'logic',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
-      transformIgnorePatterns: [`/node_modules/(?!(entities|nanoid|expo/virtual)/)`],
+      transformIgnorePatterns: [`/node_modules/(?!(entities|expo/virtual)/)`],
     },
     {
       displayName: 'native',
