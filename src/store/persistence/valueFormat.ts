@@ -10,7 +10,7 @@ import { DAMAGE_KINDS, type DamageKind } from './storageSlice';
  * iOS keeps values of up to 1,024 characters in one manifest that it rewrites whole, and deletes the file of a value
  * that shrinks to that length before it saves the manifest. A longer value is one file, replaced atomically.
  */
-const MIN_VALUE_LENGTH = 1025;
+export const MIN_VALUE_LENGTH = 1025;
 
 /** The part of the root that comes from the state. */
 export interface Header {
