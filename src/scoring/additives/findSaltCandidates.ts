@@ -1,0 +1,72 @@
+import { Boundary, type Token } from '../matcher/tokenize';
+import salts from '../ruleTable/additiveVocabulary/salts.json';
+import type { AdditiveTerm } from './additiveMatcher';
+import type { Candidate } from './candidate';
+
+type IdsByCation = Partial<Record<string, string>>;
+
+interface SaltText {
+  tokens: readonly Token[];
+  cationsByToken: Map<number, AdditiveTerm[]>;
+  /** Tokens that belong to an anion or to another additive's name. */
+  occupiedTokens: Set<number>;
+}
+
+const ANIONS: Partial<Record<string, { additives: IdsByCation }>> = salts.anions;
+const DOUBLE_SALTS: Partial<Record<string, IdsByCation>> = salts.doubleSalts;
+const MAXIMUM_CATION_DISTANCE = 6;
+
+/** The cations reached from token `origin` across linking words: "nitrates [de sodium et de potassium]". */
+function collectCations(text: SaltText, origin: number, direction: 1 | -1): AdditiveTerm[] {
+  const cations: AdditiveTerm[] = [];
+  for (let distance = 1; distance <= MAXIMUM_CATION_DISTANCE; distance += 1) {
+    const index = origin + distance * direction;
+    const word = text.tokens[index]?.word ?? '';
+    const boundary = text.tokens[direction === 1 ? index : index + 1]?.boundary ?? Boundary.sentence;
+    if (boundary > Boundary.line || text.occupiedTokens.has(index)) break;
+    const tokenCations = text.cationsByToken.get(index);
+    if (tokenCations) cations.push(...tokenCations);
+    else if (!salts.linkingWords.includes(word) && !salts.prepositions.includes(word)) {
+      const hasCation = cations.length > 0 || text.cationsByToken.has(origin);
+      if (!hasCation || !salts.conjunctions.includes(word)) break;
+    }
+  }
+  return cations;
+}
+
+/** A salt has its cations on one side, so "sodium benzoate and potassium sorbate" holds no potassium benzoate. */
+function findCations(text: SaltText, { firstToken, lastToken }: AdditiveTerm): AdditiveTerm[] {
+  const preceding = [...(text.cationsByToken.get(firstToken) ?? []), ...collectCations(text, firstToken, -1)];
+  const following = collectCations(text, lastToken, 1);
+  const hasPreposition = salts.prepositions.includes(text.tokens[lastToken + 1]?.word ?? '');
+  return preceding.length === 0 || (hasPreposition && following.length > 0) ? following : preceding;
+}
+
+/** Aluminium and a second cation form one salt; any other cations form one salt each. */
+function listSaltIds(idsByCation: IdsByCation, cationKeys: readonly string[]): string[] {
+  const aluminiumSaltId = cationKeys.includes('aluminium') && idsByCation.aluminium;
+  if (!aluminiumSaltId) return cationKeys.flatMap((key) => idsByCation[key] ?? []);
+  return [cationKeys.map((key) => DOUBLE_SALTS[aluminiumSaltId]?.[key]).find(Boolean) ?? aluminiumSaltId];
+}
+
+/** Pairs anions with cations in any word order: "sodium nitrite", "Natriumnitrit", "nitrite de sodium". */
+export function findSaltCandidates(tokens: readonly Token[], terms: readonly AdditiveTerm[]): Candidate[] {
+  const text: SaltText = { tokens, cationsByToken: new Map(), occupiedTokens: new Set() };
+  for (const term of terms) {
+    const { kind, firstToken, lastToken } = term;
+    if (kind === 'cation') text.cationsByToken.set(firstToken, [...(text.cationsByToken.get(firstToken) ?? []), term]);
+    else if (kind !== 'context') text.occupiedTokens.add(firstToken).add(lastToken);
+  }
+  return terms.flatMap((anion): Candidate[] => {
+    const idsByCation = anion.kind === 'anion' && ANIONS[anion.key]?.additives;
+    if (!idsByCation) return [];
+    const cations = findCations(text, anion);
+    const firstToken = Math.min(anion.firstToken, ...cations.map((cation) => cation.firstToken));
+    const lastToken = Math.max(anion.lastToken, ...cations.map((cation) => cation.lastToken));
+    const cationKeys = cations.length > 0 ? cations.map((cation) => cation.key) : ['unspecified'];
+    return listSaltIds(idsByCation, cationKeys).map((id) => {
+      const isAmbiguous = cations.length === 0 || salts.nutrients.includes(id);
+      return { id, firstToken, lastToken, requiredClass: isAmbiguous ? 'additiveClass' : undefined };
+    });
+  });
+}
