@@ -1,0 +1,72 @@
+import { LABEL_LANGUAGES } from '../../types/language';
+import type { Product } from '../../types/product';
+import { getWordLanguages } from '../matcher/languageHints';
+import type { TokenizedText } from '../matcher/tokenize';
+import readability from '../ruleTable/readability.json';
+
+/** `tagged`: the matcher cannot read the list, but the database's ingredient tags cover it. */
+export type ListStatus = 'readable' | 'tagged' | 'unreadable' | 'absent';
+
+const MINIMUM_KNOWN_WORD_SHARE = 0.08;
+/** Higher for a text declared in another language, which shares some words ("salt", "olej") by coincidence. */
+const MINIMUM_KNOWN_WORD_SHARE_IF_FOREIGN = 0.25;
+const MINIMUM_RECOGNIZED_TAG_SHARE = 0.5;
+const RECOGNIZED_TAG = /^en:[a-z0-9-]+$/;
+const REPEATED_LETTER = /^([a-z])\1*$/;
+
+const neutralWords = new Set(readability.words.join(' ').split(' '));
+
+function listWords({ tokens }: TokenizedText): string[] {
+  return tokens.filter((token) => !token.isNumber).map((token) => token.word);
+}
+
+function isPlaceholder(source: TokenizedText): boolean {
+  const phrase = listWords(source).join(' ');
+  return phrase === '' || readability.placeholders.includes(phrase) || (phrase !== 'e' && REPEATED_LETTER.test(phrase));
+}
+
+function isReadable({ tokens, language }: TokenizedText, matchCount: number): boolean {
+  let wordCount = 0;
+  let knownWordCount = matchCount;
+  for (const { word, isNumber } of tokens) {
+    if (isNumber) continue;
+    wordCount += 1;
+    if (getWordLanguages(word) || neutralWords.has(word)) knownWordCount += 1;
+  }
+  const isForeign = language !== undefined && !LABEL_LANGUAGES.some((supported) => supported === language);
+  return knownWordCount >= wordCount * (isForeign ? MINIMUM_KNOWN_WORD_SHARE_IF_FOREIGN : MINIMUM_KNOWN_WORD_SHARE);
+}
+
+/**
+ * The database prefixes an unrecognised ingredient with the record's language, which can be `en:` too. A tag that
+ * is not a copy of the text (a parent or a translation) shows that it recognised something.
+ */
+function hasCoveringTags({ ingredientTags }: Product, texts: readonly TokenizedText[]): boolean {
+  const recognizedTags = ingredientTags.filter((tag) => RECOGNIZED_TAG.test(tag));
+  const words = new Set(texts.flatMap(({ tokens }) => tokens.map((token) => token.word)));
+  return (
+    recognizedTags.length >= ingredientTags.length * MINIMUM_RECOGNIZED_TAG_SHARE &&
+    recognizedTags.some((tag) =>
+      tag
+        .slice('en:'.length)
+        .split('-')
+        .some((word) => !words.has(word)),
+    )
+  );
+}
+
+/**
+ * Decides whether the absence of a finding means anything. `countMatches` gives the number of rule terms in a text,
+ * and is called only for a text that has too few common words.
+ */
+export function assessIngredientList(
+  product: Product,
+  texts: readonly TokenizedText[],
+  countMatches: (source: TokenizedText) => number,
+): ListStatus {
+  const lists = texts.filter((source) => !isPlaceholder(source));
+  if (lists.some((source) => isReadable(source, 0) || isReadable(source, countMatches(source)))) return 'readable';
+  if (lists.length === 0 && texts.length > 0) return 'absent';
+  if (hasCoveringTags(product, lists)) return 'tagged';
+  return lists.length > 0 ? 'unreadable' : 'absent';
+}
