@@ -103,6 +103,12 @@ export function getInitialValues({ item, group, productName }: ItemFormSource): 
   };
 }
 
+/** Overlays `edits`. Restocking a finished item empties the expiry date, which belonged to the used-up pack. */
+export function applyEdits(initialValues: ItemFormValues, edits: Partial<ItemFormValues>): ItemFormValues {
+  const isRestocked = initialValues.quantity === '0' && (edits.quantity ?? '0') !== '0';
+  return { ...initialValues, ...(isRestocked && { expiryDate: '' }), ...edits };
+}
+
 export function parseItemForm(values: ItemFormValues, { group, barcode, productName }: ItemFormSource): ItemFormResult {
   const followsProductName = !group?.name && values.name.trim() === productName?.trim();
   const schema = barcode === undefined ? manualItemSchema : productItemSchema;

@@ -14,6 +14,7 @@ import { saveItem } from '../../store/inventory/itemThunks';
 import type { InventoryItem } from '../../types/inventoryItem';
 import { getItemName } from '../../utils/inventoryGroups';
 import {
+  applyEdits,
   getInitialValues,
   parseItemForm,
   type ItemFormField,
@@ -47,7 +48,7 @@ export function ItemForm({ source, onBack, onSelectItem, onOpenProduct }: Props)
 
   const namedSource = { ...source, productName: getProductName(product, language) };
   const initialValues = getInitialValues(namedSource);
-  const values = { ...initialValues, ...edits };
+  const values = applyEdits(initialValues, edits);
   const hasUnsavedChanges = !shallowEqual(values, initialValues);
   const { discardDialog, closeForm } = useDiscardGuard(hasUnsavedChanges);
   const result = parseItemForm(values, namedSource);

@@ -1,0 +1,117 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { AlertMark } from '../../components/AlertMark';
+import { AppText } from '../../components/AppText';
+import { ProductImage } from '../../components/ProductImage';
+import { QuantityStepper } from '../../components/QuantityStepper';
+import { Tag } from '../../components/Tag';
+import { Touchable } from '../../components/Touchable';
+import { WrapRow } from '../../components/WrapRow';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useProduct } from '../../hooks/useProduct';
+import { getFormatters } from '../../i18n/formatters';
+import { describePack, describeQuantity } from '../../i18n/inventoryText';
+import { checkAlerts } from '../../scoring/allergens/checkAlerts';
+import { selectGroup } from '../../store/inventory/inventorySelectors';
+import { defineStyles } from '../../theme/defineStyles';
+import { RADII, SPACING } from '../../theme/metrics';
+import type { CalendarDate } from '../../types/fields';
+import type { Settings } from '../../types/settings';
+import { getWarrantyEndDate } from '../../utils/inventoryFilters';
+import { getItemName } from '../../utils/inventoryGroups';
+import { getProductType } from '../../utils/productFields';
+import { CountdownTag } from './CountdownTag';
+import type { QuantityStepHandler } from './useQuantityStep';
+
+interface Props {
+  groupKey: string;
+  today: CalendarDate;
+  /** The household's allergens and the one that the list is filtered by. */
+  allergens: Settings['allergens'];
+  onOpen: (itemId: string) => void;
+  onStep: QuantityStepHandler;
+}
+
+export const InventoryRow = memo(function InventoryRow({
+  groupKey,
+  today,
+  allergens,
+  onOpen,
+  onStep,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const styles = useStyles();
+  const group = useAppSelector((state) => selectGroup(state, groupKey));
+  const avoidedTerms = useAppSelector((state) => state.settings.avoidedTerms);
+  const product = useProduct(group?.barcode);
+  if (!group) return null;
+
+  const name = getItemName(group, product, language);
+  const warrantyEndDate = getWarrantyEndDate(group, today);
+  const stockedItems = group.items.filter((item) => item.quantity > 0);
+  const dates =
+    stockedItems.length > 1
+      ? stockedItems.map((item) => describePack(item, language, t)).join('\n')
+      : group.expiryDate && getFormatters(language).formatDate(group.expiryDate);
+  const openItem = (): void => onOpen(group.items[0].id);
+
+  return (
+    // The whole card opens the item. Only its summary is exposed as the button, since controls cannot be nested.
+    <Pressable accessible={false} tabIndex={-1} testID="inventory-row" onPress={openItem} style={styles.card}>
+      <Touchable onPress={openItem} style={styles.summary}>
+        <View style={styles.header}>
+          <ProductImage
+            url={product?.thumbnailUrl ?? product?.imageUrl}
+            type={product ? getProductType(product) : 'general'}
+            size={48}
+          />
+          <View style={styles.text}>
+            <AppText variant="heading" numberOfLines={3}>
+              {name}
+            </AppText>
+            {dates !== undefined && (
+              <AppText variant="caption" color="secondary">
+                {dates}
+              </AppText>
+            )}
+          </View>
+        </View>
+        <AlertMark result={checkAlerts(product, { allergens, avoidedTerms })} />
+      </Touchable>
+      <View style={styles.footer}>
+        <WrapRow style={styles.tags}>
+          {group.expiryDate && <CountdownTag kind="expiry" date={group.expiryDate} today={today} />}
+          {warrantyEndDate && <CountdownTag kind="warranty" date={warrantyEndDate} today={today} />}
+          {group.isLow && <Tag tone="warning" icon="trending-down" label={t('inventory.lowStock')} />}
+          {!group.isLow && group.total === 0 && <Tag icon="cart-outline" label={t('inventory.finished')} />}
+        </WrapRow>
+        <QuantityStepper
+          text={describeQuantity(group.total, group.unit, t)}
+          decreaseLabel={t('inventory.decrease', { name })}
+          increaseLabel={t('inventory.increase', { name })}
+          onStep={(delta) => onStep(groupKey, delta)}
+        />
+      </View>
+    </Pressable>
+  );
+});
+
+const useStyles = defineStyles((palette) => ({
+  card: {
+    gap: 8,
+    marginBottom: SPACING.rowGap,
+    padding: 12,
+    backgroundColor: palette.surface,
+    borderWidth: 1,
+    borderColor: palette.border,
+    borderRadius: RADII.row,
+  },
+  summary: { gap: 8 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  text: { flex: 1, gap: 2 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: 8 },
+  tags: { flexGrow: 1, flexBasis: 140 },
+}));
