@@ -1,0 +1,82 @@
+import { consumePack } from '../../src/store/inventory/packThunks';
+import { addShoppingLine, restockEntry, revertRestock, setEntryCount } from '../../src/store/shopping/shoppingThunks';
+import { buildShoppingList, parseLineText } from '../../src/utils/shoppingList';
+import { BARCODE, startInventory } from './startInventory';
+
+const YESTERDAY = '2027-03-09';
+
+async function startShopping(...packs) {
+  const inventory = await startInventory(...packs);
+  const listEntries = () =>
+    buildShoppingList(
+      inventory.getGroups(),
+      inventory.getState().shoppingLines,
+      '2027-03-10',
+      ({ name }) => name || 'Milk',
+    );
+  return { ...inventory, listEntries };
+}
+
+test.each([
+  ['low', { quantity: 1, lowStockThreshold: 3 }, [[4, undefined]]],
+  ['finished', { quantity: 0, expiryDate: YESTERDAY }, [[1, undefined]]],
+  [
+    'expired',
+    { quantity: 2, expiryDate: YESTERDAY },
+    [
+      [2, YESTERDAY],
+      [1, undefined],
+    ],
+  ],
+])('ticking a line for a product that is %s restocks it and removes the line', async (reason, pack, expectedPacks) => {
+  const { dispatch, listEntries, listPacks } = await startShopping(pack);
+  const [entry] = listEntries();
+  const change = dispatch(restockEntry(entry));
+  expect(listEntries()).toEqual([]);
+  expect(listPacks()).toEqual(expectedPacks);
+  dispatch(revertRestock(entry, change));
+  expect(listEntries()).toMatchObject([{ reason, group: { total: pack.quantity } }]);
+});
+
+test('an expired pack beside enough fresh stock makes no line', async () => {
+  const { listEntries } = await startShopping({ expiryDate: YESTERDAY }, { expiryDate: '2027-03-10' });
+  expect(listEntries()).toEqual([]);
+});
+
+test('a ticked typed line becomes an item, and undo restores the line and removes the item', async () => {
+  const { dispatch, getState, listEntries } = await startShopping();
+  dispatch(addShoppingLine('Bananas'));
+  dispatch(setEntryCount(listEntries()[0], 6));
+  const [entry] = listEntries();
+  const change = dispatch(restockEntry(entry));
+  expect(getState()).toMatchObject({ inventory: [{ name: 'Bananas', quantity: 6 }], shoppingLines: [] });
+  dispatch(revertRestock(entry, change));
+  expect(getState()).toMatchObject({ inventory: [], shoppingLines: [{ text: 'Bananas', count: 6 }] });
+});
+
+test('a typed line with the name of a product is one line that restocks that product', async () => {
+  const { dispatch, getState, listEntries } = await startShopping({ quantity: 0 });
+  dispatch(addShoppingLine('milk'));
+  expect(listEntries()).toHaveLength(1);
+  dispatch(restockEntry(listEntries()[0]));
+  expect(getState()).toMatchObject({ inventory: [{ barcode: BARCODE, quantity: 1 }], shoppingLines: [] });
+});
+
+test('the number chosen for a product is suggested again', async () => {
+  const { dispatch, listEntries } = await startShopping({ expiryDate: YESTERDAY });
+  dispatch(setEntryCount(listEntries()[0], 2));
+  dispatch(restockEntry(listEntries()[0]));
+  [1, 2, 3].forEach(() => dispatch(consumePack(BARCODE)));
+  expect(listEntries()).toMatchObject([{ reason: 'finished', count: 2 }]);
+});
+
+test.each([
+  ['empty', '  '],
+  ['tooLong', 'x'.repeat(81)],
+  ['duplicate', ' MILK '],
+])('typed text is refused as %s', (error, text) => {
+  expect(parseLineText(text, [{ key: 'milk', name: 'Milk', unit: 'pcs', count: 1 }])).toEqual({
+    kind: 'invalid',
+    error,
+  });
+});
