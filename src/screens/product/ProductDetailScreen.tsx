@@ -1,5 +1,109 @@
-import type { ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AlertBanner } from '../../components/AlertBanner';
+import { Button } from '../../components/Button';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useProduct } from '../../hooks/useProduct';
+import type { TabScreenProps } from '../../navigation/routes';
+import { checkAlerts } from '../../scoring/allergens/checkAlerts';
+import { computeScore } from '../../scoring/computeScore';
+import { retryLookup } from '../../store/lookup/retryLookup';
+import { BarcodeChip } from './BarcodeChip';
+import { describeLookup } from './describeLookup';
+import { EditProductSheet } from './EditProductSheet';
+import { IdentityCard } from './IdentityCard';
+import { InStoreNotice } from './InStoreNotice';
+import { LookupStatus } from './LookupStatus';
+import { ManualDetailsCard } from './ManualDetailsCard';
+import { ProductSections } from './ProductSections';
+import { ScanAnnouncer } from './ScanAnnouncer';
+import { ScoreCard } from './ScoreCard';
+import { SuggestedNameNotice } from './SuggestedNameNotice';
 
-export function ProductDetailScreen(): ReactNode {
-  return null;
+export function ProductDetailScreen({ navigation, route }: TabScreenProps<'ProductDetail'>): ReactElement {
+  const { barcode, expiryDate, isNewScan } = route.params;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const product = useProduct(barcode);
+  const progress = useAppSelector((state) => state.lookups[barcode]);
+  const result = useAppSelector((state) => computeScore(product, state.settings.profile));
+  const alert = useAppSelector((state) => checkAlerts(product, state.settings));
+  const [isEditing, setIsEditing] = useState(false);
+
+  const notice = describeLookup(product, progress, t);
+  const hasDetails = product && (product.status === 'found' || Boolean(product.userName ?? product.userLabel));
+  const isLoading = !hasDetails && notice?.kind === 'loading';
+  // The cards below the score render in a second, interruptible pass.
+  const deferredProduct = useDeferredValue(isLoading ? null : product, null);
+
+  const openLabelForm = useCallback(() => navigation.navigate('TypedLabel', { barcode }), [navigation, barcode]);
+  const openItemForm = useCallback(
+    () => navigation.navigate('InventoryItem', { barcode, expiryDate }),
+    [navigation, barcode, expiryDate],
+  );
+  const openProduct = useCallback(
+    (otherBarcode: string) => navigation.push('ProductDetail', { barcode: otherBarcode }),
+    [navigation],
+  );
+  const openComparison = useCallback((barcodes: string[]) => navigation.push('Comparison', { barcodes }), [navigation]);
+
+  const editButton = hasDetails && (
+    <Button
+      isCompact
+      variant="secondary"
+      icon="pencil"
+      label={t('product.edit.action')}
+      onPress={() => setIsEditing(true)}
+    />
+  );
+
+  return (
+    <ScrollScreen title={t('product.title')} onBack={navigation.goBack} actions={editButton}>
+      <View style={styles.barcodeRow}>
+        <BarcodeChip barcode={barcode} />
+        {isNewScan && <ScanAnnouncer product={product} result={result} alert={alert} notice={notice} />}
+      </View>
+      {hasDetails && <IdentityCard product={product} />}
+      {notice && (
+        <LookupStatus
+          notice={notice}
+          isCompact={Boolean(hasDetails)}
+          onRetry={() => void dispatch(retryLookup(barcode))}
+        />
+      )}
+      {product && !isLoading && (
+        <>
+          <InStoreNotice product={product} />
+          <SuggestedNameNotice product={product} />
+          <AlertBanner result={alert} />
+          {hasDetails ? (
+            <ScoreCard
+              result={result}
+              onExplain={() => navigation.navigate('Explanation', { barcode })}
+              onTypeLabel={openLabelForm}
+            />
+          ) : (
+            <ManualDetailsCard onName={() => setIsEditing(true)} onTypeLabel={openLabelForm} />
+          )}
+        </>
+      )}
+      {deferredProduct && (
+        <ProductSections
+          product={deferredProduct}
+          onAddToInventory={openItemForm}
+          onTypeLabel={openLabelForm}
+          onOpenProduct={openProduct}
+          onCompare={openComparison}
+        />
+      )}
+      {isEditing && <EditProductSheet barcode={barcode} onClose={() => setIsEditing(false)} />}
+    </ScrollScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  // The negative margins cancel the part of the chip's touch target that is not drawn.
+  barcodeRow: { flexDirection: 'row', marginTop: -4, marginBottom: -8 },
+});

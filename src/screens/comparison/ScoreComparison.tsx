@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ALERT_APPEARANCE } from '../../components/alertAppearance';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { ScoreBadge } from '../../components/ScoreBadge';
+import { useLanguage } from '../../hooks/useLanguage';
+import { listAlertLines } from '../../i18n/describeAlert';
+import { getScoringText } from '../../i18n/scoringText';
+import { checkAlerts } from '../../scoring/allergens/checkAlerts';
+import { computeScore } from '../../scoring/computeScore';
+import { getRuleTone } from '../../theme/ruleTone';
+import type { Product } from '../../types/product';
+import type { Settings } from '../../types/settings';
+import { listMainDeductions } from '../../utils/listMainDeductions';
+import { ProfileChip } from '../product/ProfileChip';
+import { ComparisonRow } from './ComparisonRow';
+import { findHighestScoring } from './rankProducts';
+import { TextComparisonRow, type CellLine } from './TextComparisonRow';
+
+interface Props {
+  products: readonly Product[];
+  settings: Settings;
+}
+
+export function ScoreComparison({ products, settings }: Props): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const highestScoring = findHighestScoring(products, settings);
+
+  function listAlerts(product: Product): CellLine[] {
+    const alert = checkAlerts(product, settings);
+    if (!alert) return [];
+    if (alert.matches.length === 0) {
+      return [{ text: t(`alerts.status.${alert.status}`), color: ALERT_APPEARANCE[alert.status].tone }];
+    }
+    return listAlertLines(alert, t).map(({ status, text }) => ({ text, color: ALERT_APPEARANCE[status].tone }));
+  }
+
+  function listFindings(product: Product): CellLine[] {
+    const result = computeScore(product, settings.profile);
+    if (result.score === null) return [{ text: t('alerts.status.noData'), color: 'secondary' }];
+    const lines = [...result.findings, ...listMainDeductions(result)].map((factor): CellLine => ({
+      text: getScoringText(factor.rule, language).label,
+      color: getRuleTone(factor),
+    }));
+    if (result.isPartial) {
+      const fields = result.missingData.map((field) => t(`product.score.missingFields.${field}`)).join(', ');
+      lines.push({ text: t('compare.missing', { fields }), color: 'secondary', variant: 'caption' });
+    }
+    return lines.length > 0 ? lines : [{ text: t('compare.noFindings'), color: 'neutral' }];
+  }
+
+  return (
+    <Card title={t('compare.score')} accessory={<ProfileChip />}>
+      <ComparisonRow
+        products={products}
+        renderCell={(product) => (
+          <>
+            <ScoreBadge summary={computeScore(product, settings.profile)} />
+            {product === highestScoring && (
+              <AppText variant="micro" style={styles.mark}>
+                {t('compare.highestScore')}
+              </AppText>
+            )}
+          </>
+        )}
+      />
+      {products.some((product) => checkAlerts(product, settings)) && (
+        <TextComparisonRow label={t('compare.alerts')} products={products} listLines={listAlerts} />
+      )}
+      <TextComparisonRow label={t('compare.findings')} products={products} listLines={listFindings} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { textAlign: 'center' },
+});

@@ -1,0 +1,53 @@
+import { memo, useState, type ReactElement } from 'react';
+import { AllergenCard } from '../../components/AllergenCard';
+import { useAppSelector } from '../../hooks/useAppStore';
+import type { Product } from '../../types/product';
+import { getProductType } from '../../utils/productFields';
+import { AdditivesCard } from './AdditivesCard';
+import { DatabaseRatingsCard } from './DatabaseRatingsCard';
+import { IngredientSheet, type ScoredIngredient } from './IngredientSheet';
+import { IngredientsCard } from './IngredientsCard';
+import { InventoryAction } from './InventoryAction';
+import { NutritionCard } from './NutritionCard';
+import { OwnEntryCard } from './OwnEntryCard';
+import { SourceFooter } from './SourceFooter';
+import { SuggestionsCard } from './SuggestionsCard';
+
+interface Props {
+  product: Product;
+  onAddToInventory: () => void;
+  onTypeLabel: () => void;
+  onOpenProduct: (barcode: string) => void;
+  onCompare: (barcodes: string[]) => void;
+}
+
+/** The cards below the score. */
+export const ProductSections = memo(function ProductSections({
+  product,
+  onAddToInventory,
+  onTypeLabel,
+  onOpenProduct,
+  onCompare,
+}: Props): ReactElement {
+  const profile = useAppSelector((state) => state.settings.profile);
+  const selectedAllergens = useAppSelector((state) => state.settings.allergens);
+  const [selection, setSelection] = useState<ScoredIngredient>();
+  return (
+    <>
+      <InventoryAction barcode={product.barcode} onAdd={onAddToInventory} />
+      {(product.status === 'found' || product.userLabel) && (
+        <>
+          <AllergenCard product={product} selectedAllergens={selectedAllergens} />
+          <IngredientsCard product={product} profile={profile} onSelect={setSelection} />
+          <AdditivesCard product={product} profile={profile} onSelect={setSelection} />
+          {getProductType(product) === 'food' && <NutritionCard product={product} />}
+          {product.userLabel && <OwnEntryCard barcode={product.barcode} onChange={onTypeLabel} />}
+          <DatabaseRatingsCard product={product} />
+          <SuggestionsCard product={product} onOpenProduct={onOpenProduct} onCompare={onCompare} />
+        </>
+      )}
+      <SourceFooter product={product} />
+      {selection && <IngredientSheet ingredient={selection} onClose={() => setSelection(undefined)} />}
+    </>
+  );
+});

@@ -1,0 +1,80 @@
+import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ProductImage } from '../../components/ProductImage';
+import { ScoreBadge } from '../../components/ScoreBadge';
+import { Touchable } from '../../components/Touchable';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useLanguage } from '../../hooks/useLanguage';
+import { computeScore } from '../../scoring/computeScore';
+import { findSuggestions } from '../../store/suggestions/findSuggestions';
+import type { Product } from '../../types/product';
+import { getProductName, getProductType } from '../../utils/productFields';
+
+interface Props {
+  product: Product;
+  onOpenProduct: (barcode: string) => void;
+  onCompare: (barcodes: string[]) => void;
+}
+
+const COMPARED_SUGGESTION_COUNT = 2;
+
+export function SuggestionsCard({ product, onOpenProduct, onCompare }: Props): ReactNode {
+  const { t } = useTranslation();
+  const userData = useDeferredValue(
+    useAppSelector(({ products, scans, settings }) => ({ products, scans, settings }), shallowEqual),
+    null,
+  );
+  const suggestions = useMemo(() => (userData ? findSuggestions(product, userData) : []), [product, userData]);
+  if (suggestions.length === 0) return null;
+
+  const comparedProducts = [product, ...suggestions.slice(0, COMPARED_SUGGESTION_COUNT)];
+  return (
+    <Card title={t('product.suggestions.title')}>
+      <AppText variant="caption" color="secondary">
+        {t('product.suggestions.message')}
+      </AppText>
+      {suggestions.map((suggestion) => (
+        <SuggestionRow key={suggestion.barcode} product={suggestion} onOpenProduct={onOpenProduct} />
+      ))}
+      <Button
+        isCompact
+        variant="secondary"
+        icon="git-compare-outline"
+        label={t('product.suggestions.compare')}
+        onPress={() => onCompare(comparedProducts.map(({ barcode }) => barcode))}
+      />
+    </Card>
+  );
+}
+
+function SuggestionRow({ product, onOpenProduct }: Omit<Props, 'onCompare'>): ReactElement {
+  const { t } = useTranslation();
+  const name = getProductName(product, useLanguage()) ?? t('common.unnamedProduct');
+  const result = useAppSelector((state) => computeScore(product, state.settings.profile));
+  return (
+    <Touchable onPress={() => onOpenProduct(product.barcode)} style={styles.row}>
+      <ProductImage url={product.thumbnailUrl ?? product.imageUrl} type={getProductType(product)} size={48} />
+      <View style={styles.text}>
+        <AppText variant="heading" numberOfLines={2}>
+          {name}
+        </AppText>
+        {product.brand !== undefined && (
+          <AppText variant="caption" color="secondary" numberOfLines={1}>
+            {product.brand}
+          </AppText>
+        )}
+      </View>
+      <ScoreBadge summary={result} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  text: { flex: 1 },
+});
