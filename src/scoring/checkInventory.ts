@@ -5,6 +5,7 @@ import type { UserData } from '../types/userData';
 import { getGroupProduct } from '../utils/inventoryFilters';
 import type { InventoryGroup } from '../utils/inventoryGroups';
 import { detectAllergens } from './allergens/detectAllergens';
+import { computeScore } from './computeScore';
 
 export type InventoryCheck = { kind: 'allergen'; allergen: Allergen } | { kind: 'caution' };
 
@@ -26,7 +27,9 @@ function classifyProduct(product: Product, check: InventoryCheck, profile: Profi
     if (contains.includes(check.allergen) || mayContain.includes(check.allergen)) return 'flagged';
     return hasData ? 'unflagged' : 'unchecked';
   }
-  return 'unchecked';
+  const result = computeScore(product, profile);
+  if (result.level === 'caution' || getFlaggingProfile(result)) return 'flagged';
+  return result.level === 'unknown' || result.isPartial ? 'unchecked' : 'unflagged';
 }
 
 /** Partitions the `groups` that are in stock by the outcome of `check`. */

@@ -30,7 +30,6 @@ export const InventoryFilterChips = memo(function InventoryFilterChips({ filter,
         <Chip label={t('common.all')} isSelected={filter.kind === 'all'} onPress={() => onChange({ kind: 'all' })} />
         <Chip
           label={selectedAllergen ? t(`alerts.allergens.${selectedAllergen}`) : t('inventory.filters.allergen')}
-          icon="funnel-outline"
           isSelected={selectedAllergen !== undefined}
           onPress={() => setIsChoosingAllergen(true)}
         />
@@ -42,6 +41,11 @@ export const InventoryFilterChips = memo(function InventoryFilterChips({ filter,
             onPress={() => onChange({ kind: 'stock', stockFilter })}
           />
         ))}
+        <Chip
+          label={t('inventory.filters.caution')}
+          isSelected={filter.kind === 'caution'}
+          onPress={() => onChange({ kind: 'caution' })}
+        />
       </ChipScroller>
       {isChoosingAllergen && (
         <Sheet title={t('inventory.check.chooseAllergen')} onClose={() => setIsChoosingAllergen(false)}>

@@ -5,6 +5,7 @@ import { AlertMark } from '../../components/AlertMark';
 import { AppText } from '../../components/AppText';
 import { ProductImage } from '../../components/ProductImage';
 import { QuantityStepper } from '../../components/QuantityStepper';
+import { ScoreBadge } from '../../components/ScoreBadge';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
 import { WrapRow } from '../../components/WrapRow';
@@ -14,6 +15,8 @@ import { useProduct } from '../../hooks/useProduct';
 import { getFormatters } from '../../i18n/formatters';
 import { describePack, describeQuantity } from '../../i18n/inventoryText';
 import { checkAlerts } from '../../scoring/allergens/checkAlerts';
+import { getFlaggingProfile } from '../../scoring/checkInventory';
+import { computeScore } from '../../scoring/computeScore';
 import { selectGroup } from '../../store/inventory/inventorySelectors';
 import { defineStyles } from '../../theme/defineStyles';
 import { RADII, SPACING } from '../../theme/metrics';
@@ -45,17 +48,21 @@ export const InventoryRow = memo(function InventoryRow({
   const language = useLanguage();
   const styles = useStyles();
   const group = useAppSelector((state) => selectGroup(state, groupKey));
+  const profile = useAppSelector((state) => state.settings.profile);
   const avoidedTerms = useAppSelector((state) => state.settings.avoidedTerms);
   const product = useProduct(group?.barcode);
   if (!group) return null;
 
   const name = getItemName(group, product, language);
+  const score = group.barcode === undefined ? undefined : computeScore(product, profile);
+  const flaggingProfile = score && getFlaggingProfile(score);
   const warrantyEndDate = getWarrantyEndDate(group, today);
+  const { formatDate } = getFormatters(language);
   const stockedItems = group.items.filter((item) => item.quantity > 0);
   const dates =
     stockedItems.length > 1
       ? stockedItems.map((item) => describePack(item, language, t)).join('\n')
-      : group.expiryDate && getFormatters(language).formatDate(group.expiryDate);
+      : group.expiryDate && formatDate(group.expiryDate);
   const openItem = (): void => onOpen(group.items[0].id);
 
   return (
@@ -77,9 +84,20 @@ export const InventoryRow = memo(function InventoryRow({
                 {dates}
               </AppText>
             )}
+            {warrantyEndDate && (
+              <AppText variant="caption" color="secondary">
+                {t('inventory.warrantyUntil', { date: formatDate(warrantyEndDate) })}
+              </AppText>
+            )}
           </View>
+          {score && <ScoreBadge summary={score} />}
         </View>
         <AlertMark result={checkAlerts(product, { allergens, avoidedTerms })} />
+        {flaggingProfile && (
+          <WrapRow>
+            <Tag tone="warning" icon="alert-circle-outline" label={t(`inventory.profileCaution.${flaggingProfile}`)} />
+          </WrapRow>
+        )}
       </Touchable>
       <View style={styles.footer}>
         <WrapRow style={styles.tags}>
@@ -112,6 +130,6 @@ const useStyles = defineStyles((palette) => ({
   summary: { gap: 8 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1, gap: 2 },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: 8 },
-  tags: { flexGrow: 1, flexBasis: 140 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', justifyContent: 'flex-end', gap: 8 },
+  tags: { flexGrow: 1, flexBasis: 140, alignSelf: 'center' },
 }));

@@ -1,0 +1,35 @@
+import { checkInventory } from '../../src/scoring/checkInventory';
+import { groupInventory } from '../../src/utils/inventoryGroups';
+import { buildInventoryItem } from '../fakes/buildInventoryItem';
+import { buildProduct } from '../fakes/buildProduct';
+
+const products = [
+  { name: 'Spread', allergenTags: ['en:nuts'] },
+  { name: 'Biscuits', traceTags: ['en:nuts'] },
+  { name: 'Sweets', additives: ['en:e102'] },
+  { name: 'Rice' },
+  { name: 'No list', ingredientsText: undefined },
+  { name: 'Finished', allergenTags: ['en:nuts'] },
+].map((fields, index) => buildProduct({ ...fields, barcode: `1000000${index}` }));
+const groups = groupInventory([
+  ...products.map(({ name, barcode }) => buildInventoryItem({ name, barcode, quantity: name === 'Finished' ? 0 : 1 })),
+  buildInventoryItem({ name: 'Manual' }),
+]);
+
+function runCheck(check, profile) {
+  const productsByBarcode = Object.fromEntries(products.map((product) => [product.barcode, product]));
+  const { flagged, unchecked } = checkInventory(groups, productsByBarcode, check, profile);
+  return { flagged: flagged.map(({ name }) => name).sort(), unchecked: unchecked.map(({ name }) => name).sort() };
+}
+
+test('the allergen check includes traces, skips finished products and reports those without data', () => {
+  expect(runCheck({ kind: 'allergen', allergen: 'nuts' }, 'none')).toEqual({
+    flagged: ['Biscuits', 'Spread'],
+    unchecked: ['Manual', 'No list'],
+  });
+});
+
+test('the caution check follows the profile and never clears a partial score', () => {
+  expect(runCheck({ kind: 'caution' }, 'none')).toEqual({ flagged: [], unchecked: ['Manual', 'No list'] });
+  expect(runCheck({ kind: 'caution' }, 'child').flagged).toEqual(['Sweets']);
+});
