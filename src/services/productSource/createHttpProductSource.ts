@@ -1,4 +1,4 @@
-import { AxiosError, create as createHttpClient, isAxiosError } from 'axios';
+import { create as createHttpClient } from 'axios';
 import type { ProductDatabase, ProductSource } from '../../types/productSource';
 import { parseProductResponse } from './parseProductResponse';
 import { REQUESTED_FIELDS } from './responseSchema';
@@ -11,8 +11,6 @@ interface Options {
 
 export function createHttpProductSource({ origins, timeoutMs, userAgent }: Options): ProductSource {
   const client = createHttpClient({
-    timeout: timeoutMs,
-    transitional: { clarifyTimeoutError: true },
     validateStatus: null,
     // React Native stores and sends cookies unless this is false.
     withCredentials: false,
@@ -23,13 +21,17 @@ export function createHttpProductSource({ origins, timeoutMs, userAgent }: Optio
   return {
     fetchProduct: async (database, barcode) => {
       const path = `/api/v2/product/${encodeURIComponent(barcode)}.json?fields=${REQUESTED_FIELDS.join(',')}`;
+      // On iOS the `timeout` option limits only the idle time, so a slow response could outlast it.
+      const controller = new AbortController();
+      const timer = setTimeout(() => controller.abort(), timeoutMs);
       try {
-        const { status, data } = await client.get<unknown>(origins[database] + path);
+        const { status, data } = await client.get<unknown>(origins[database] + path, { signal: controller.signal });
         if (status === 200 || status === 404) return parseProductResponse(data, database);
         return { kind: 'failed', cause: status === 429 ? 'rateLimited' : 'server' };
-      } catch (error) {
-        const isTimeout = isAxiosError(error) && error.code === AxiosError.ETIMEDOUT;
-        return { kind: 'failed', cause: isTimeout ? 'timeout' : 'network' };
+      } catch {
+        return { kind: 'failed', cause: controller.signal.aborted ? 'timeout' : 'network' };
+      } finally {
+        clearTimeout(timer);
       }
     },
   };

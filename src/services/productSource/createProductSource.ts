@@ -2,8 +2,8 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { DATABASE_ORIGINS, REQUEST_TIMEOUT_MS } from '../../config/productDatabases';
 import type { ProductSource } from '../../types/productSource';
+import { formatUserAgent } from '../../utils/formatUserAgent';
 import { createHttpProductSource } from './createHttpProductSource';
-import { formatUserAgent } from './formatUserAgent';
 
 export function createProductSource(): ProductSource {
   const config = Constants.expoConfig;

@@ -1,12 +1,19 @@
 import type { ProductType, UserLabel } from '../../types/product';
+import { parseBarcode } from '../../utils/barcode';
 import { omitUndefined } from '../../utils/omitUndefined';
 import { rescoreScans } from '../scans/scanThunks';
 import type { AppThunk } from '../storeTypes';
-import { fetchedDataRejected, productEdited, type UserFields } from './productsSlice';
+import { fetchedDataRejected, productEdited, selectProduct, type UserFields } from './productsSlice';
 
 /** Reads the stored product with `barcode` ahead of the background load. */
 export function loadProduct(barcode: string): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { persistence }) => persistence.loadProduct(barcode);
+}
+
+/** Like `parseBarcode`, but 8 digits that the camera has read as EAN-8 keep that key although they are valid UPC-E. */
+export function parseTypedBarcode(input: string): AppThunk<string | undefined> {
+  return (_dispatch, getState) =>
+    selectProduct(getState(), parseBarcode(input, 'ean8'))?.barcode ?? parseBarcode(input);
 }
 
 function saveUserFields(barcode: string, fields: UserFields): AppThunk<Promise<void>> {

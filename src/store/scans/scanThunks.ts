@@ -1,14 +1,16 @@
 import uuid from 'react-native-uuid';
 import { CACHE_MAX_AGE_MS } from '../../config/lookupTiming';
+import { computeScore } from '../../scoring/computeScore';
 import type { Product } from '../../types/product';
 import type { ScanEntry } from '../../types/scanEntry';
 import { omitUndefined } from '../../utils/omitUndefined';
 import { selectProduct } from '../products/productsSlice';
 import type { AppThunk } from '../storeTypes';
-import { historyCleared, scanSaved, scansRescored } from './scansSlice';
+import { historyCleared, scanDeletionUndone, scanSaved, scansRescored } from './scansSlice';
 
-function attachScore(entry: Omit<ScanEntry, 'level'>, _product: Product | undefined): ScanEntry {
-  return omitUndefined({ ...entry, score: undefined, level: 'unknown' });
+function attachScore(entry: Omit<ScanEntry, 'level'>, product: Product | undefined): ScanEntry {
+  const { score, level } = computeScore(product, entry.profileAtScan);
+  return omitUndefined({ ...entry, score: score ?? undefined, level });
 }
 
 function isCacheFresh(product: Product | undefined, now: Date): boolean {
@@ -31,6 +33,13 @@ export function saveScan(barcode: string, { isOnScreen }: { isOnScreen: boolean 
     dispatch(scanSaved(entry));
     if (!isCacheFresh(product, now)) lookupQueue.requestLookup(barcode, { isOnScreen });
     return entry;
+  };
+}
+
+/** Puts a deleted `entry` back, unless its product has been removed since. */
+export function undoScanDeletion(entry: ScanEntry): AppThunk {
+  return (dispatch, getState) => {
+    if (selectProduct(getState(), entry.barcode)) dispatch(scanDeletionUndone(entry));
   };
 }
 

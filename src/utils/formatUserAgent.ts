@@ -1,4 +1,4 @@
-import { APP_NAME } from '../../config/identity';
+import { APP_NAME } from '../config/identity';
 
 /** Characters outside printable ASCII, and those that end or escape an HTTP comment. */
 const INVALID_COMMENT_CHARACTERS = /[^ -~]|[()\\]/g;
