@@ -1,0 +1,50 @@
+import type { InterfaceLanguage } from '../../types/language';
+import type { Product, ProductType } from '../../types/product';
+import { compressToUpcE, parseBarcode, removeBarcodeSeparators } from '../../utils/barcode';
+import { foldText } from '../../utils/foldText';
+import { memoizeByReference } from '../../utils/memoizeByReference';
+import { getProductType } from '../../utils/productFields';
+
+export interface FilterCriteria {
+  query: string;
+  /** `undefined` accepts both types. */
+  type: ProductType | undefined;
+}
+
+export type ScanFilter = (barcode: string, product: Product | undefined) => boolean;
+
+/** Phone keyboards replace the straight apostrophe with a typographic one. */
+const APOSTROPHES = /['‘’´`]/g;
+
+function foldSearchText(text: string): string {
+  return foldText(text.replace(APOSTROPHES, ''));
+}
+
+const getSearchTextCache = memoizeByReference((_product: Product): Partial<Record<InterfaceLanguage, string>> => ({}));
+
+function getSearchText(product: Product, language: InterfaceLanguage): string {
+  const { userName, nameTranslations, name, brand } = product;
+  const cache = getSearchTextCache(product);
+  return (cache[language] ??= foldSearchText([userName, nameTranslations?.[language], name, brand].join(' ')));
+}
+
+/** Matches a whole or partial code in any spelling: GTIN-14, EAN-13, UPC-A or UPC-E. */
+function createBarcodeFilter(query: string): (barcode: string) => boolean {
+  const digits = removeBarcodeSeparators(query);
+  if (!/^\d+$/.test(digits)) return () => false;
+  const queriedKey = parseBarcode(digits);
+  return (barcode) =>
+    barcode === queriedKey || `0${barcode}`.includes(digits) || Boolean(compressToUpcE(barcode)?.includes(digits));
+}
+
+/** Matches the barcode, or every word of `query` in the names and the brand. `undefined` when nothing is filtered out. */
+export function createScanFilter({ query, type }: FilterCriteria, language: InterfaceLanguage): ScanFilter | undefined {
+  const words = foldSearchText(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0 && !type) return undefined;
+  const matchesBarcode = createBarcodeFilter(query);
+  return (barcode, product) => {
+    if (!product) return !type && matchesBarcode(barcode);
+    if (type && getProductType(product) !== type) return false;
+    return words.every((word) => getSearchText(product, language).includes(word)) || matchesBarcode(barcode);
+  };
+}
