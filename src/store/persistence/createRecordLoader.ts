@@ -17,6 +17,7 @@ const READ_BATCH_SIZE = 8;
 const MAX_IMMEDIATE_CHUNK_COUNT = 4;
 /** Lets the first screen render before a background load competes with it. */
 const BACKGROUND_LOAD_DELAY_MS = 300;
+const BACKGROUND_SLICE_MS = 8;
 
 export interface RecordLoader {
   loadLaunchData(): Promise<void>;
@@ -91,7 +92,7 @@ export function createRecordLoader({ snapshot, database, reader, tracker, store 
       const chunkCount = chunkKeys.scans.length + chunkKeys.products.length;
       const isSliced = chunkCount > MAX_IMMEDIATE_CHUNK_COUNT;
       if (isSliced) await waitForTimeout(BACKGROUND_LOAD_DELAY_MS);
-      const yieldIfDue = createYielder();
+      const yieldIfDue = createYielder(BACKGROUND_SLICE_MS);
       for (const name of ['scans', 'products'] as const) {
         const keys = name === 'scans' ? chunkKeys.scans : newestProductKeys;
         for (const key of keys) {

@@ -1,0 +1,110 @@
+import type { InventoryItem } from '../../types/inventoryItem';
+import type { Product } from '../../types/product';
+import { DEFAULT_SETTINGS, type Settings } from '../../types/settings';
+import type { UserData } from '../../types/userData';
+import { foldName } from '../../utils/inventoryGroups';
+import { omitUndefined } from '../../utils/omitUndefined';
+import { buildSlice, getRecordId, type StoredRecord } from '../persistence/collections';
+
+export type RestoreMode = 'merge' | 'replace';
+
+const STATUS_RANKS: Record<Product['status'], number> = { pending: 0, notFound: 1, found: 2 };
+const REJECTED_RANK = 3;
+
+/** Returns `current` when `next` has the same fields, so that storage does not rewrite an unchanged record. */
+function reuseIfEqual<Value extends object>(current: Value, next: Value): Value {
+  const keys = Object.keys({ ...current, ...next }) as (keyof Value)[];
+  return keys.every((key) => current[key] === next[key]) ? current : omitUndefined(next);
+}
+
+function mergeRecords<Value extends StoredRecord>(
+  current: Value[],
+  restored: Value[],
+  mergePair: (current: Value, restored: Value) => Value = (record) => record,
+): Value[] {
+  const recordsById = new Map(current.map((record) => [getRecordId(record), record]));
+  for (const record of restored) {
+    const id = getRecordId(record);
+    const currentRecord = recordsById.get(id);
+    recordsById.set(id, currentRecord ? mergePair(currentRecord, record) : record);
+  }
+  return [...recordsById.values()];
+}
+
+/** The elements of `restored` whose text, ignoring case and accents, no element of `current` has. */
+function filterNewTexts<Value>(current: Value[], restored: Value[], getText: (value: Value) => string): Value[] {
+  const currentTexts = new Set(current.map((value) => foldName(getText(value))));
+  return restored.filter((value) => !currentTexts.has(foldName(getText(value))));
+}
+
+function rankFetchedData(product: Product): number {
+  return product.isFetchedDataRejected ? REJECTED_RANK : STATUS_RANKS[product.status];
+}
+
+function mergeProduct(current: Product, restored: Product): Product {
+  const rankDifference = rankFetchedData(restored) - rankFetchedData(current);
+  const isRestoredFresher = (restored.fetchedAt ?? '') > (current.fetchedAt ?? '');
+  const [newer, older] =
+    (restored.editedAt ?? '') > (current.editedAt ?? '') ? [restored, current] : [current, restored];
+  return reuseIfEqual(current, {
+    ...(rankDifference > 0 || (rankDifference === 0 && isRestoredFresher) ? restored : current),
+    userName: newer.userName ?? older.userName,
+    userType: newer.userType ?? older.userType,
+    userLabel: newer.userLabel ?? older.userLabel,
+    editedAt: newer.editedAt,
+  });
+}
+
+function mergeItem(current: InventoryItem, restored: InventoryItem): InventoryItem {
+  const [newer, older] = restored.updatedAt > current.updatedAt ? [restored, current] : [current, restored];
+  // `expiryDate` is not filled in from `older`: an undated item may be a later purchase under the same id.
+  return reuseIfEqual(current, {
+    ...newer,
+    notes: newer.notes ?? older.notes,
+    warrantyEndDate: newer.warrantyEndDate ?? older.warrantyEndDate,
+    lowStockThreshold: newer.lowStockThreshold ?? older.lowStockThreshold,
+    notificationIds: current.notificationIds,
+  });
+}
+
+function mergeSettings({ settings: current, inventory }: UserData, restored: Settings): Settings {
+  function chooseValue<Key extends keyof Settings>(key: Key): Settings[Key] {
+    return current[key] === DEFAULT_SETTINGS[key] ? restored[key] : current[key];
+  }
+  return {
+    ...current,
+    profile: chooseValue('profile'),
+    theme: chooseValue('theme'),
+    language: chooseValue('language'),
+    lastBackupAt: chooseValue('lastBackupAt'),
+    // A merge must not switch off the reminders of items that are already on the device.
+    ...(inventory.length === 0 && {
+      expiryReminders: chooseValue('expiryReminders'),
+      warrantyReminders: chooseValue('warrantyReminders'),
+      lowStockAlerts: chooseValue('lowStockAlerts'),
+    }),
+    allergens: [...new Set([...current.allergens, ...restored.allergens])],
+    avoidedTerms: [...current.avoidedTerms, ...filterNewTexts(current.avoidedTerms, restored.avoidedTerms, String)],
+  };
+}
+
+/** The data after a restore. The permission state, the accepted notice and notification ids belong to the device. */
+export function combineUserData(current: UserData, restored: UserData, mode: RestoreMode): UserData {
+  const inventory = restored.inventory.map((item) => ({ ...item, notificationIds: [] }));
+  if (mode === 'replace') {
+    const { disclaimerAccepted, notificationPermission } = current.settings;
+    return { ...restored, inventory, settings: { ...restored.settings, disclaimerAccepted, notificationPermission } };
+  }
+
+  const products = mergeRecords(Object.values(current.products), Object.values(restored.products), mergeProduct);
+  const newLines = filterNewTexts(current.shoppingLines, restored.shoppingLines, (line) => line.text);
+  return {
+    settings: mergeSettings(current, restored.settings),
+    products: buildSlice('products', products),
+    scans: buildSlice('scans', mergeRecords(current.scans, restored.scans)),
+    inventory: mergeRecords(current.inventory, inventory, mergeItem),
+    shoppingLines: mergeRecords(current.shoppingLines, newLines),
+    // Undoing a batch entry is only correct against the inventory that it changed.
+    batch: current.inventory.length + current.batch.length === 0 ? restored.batch : current.batch,
+  };
+}
