@@ -1,4 +1,4 @@
-import type { AppStore } from '../../src/store/createAppStore';
+import { createAppStore, type AppStore } from '../../src/store/createAppStore';
 import { DEFAULT_SETTINGS } from '../../src/types/settings';
 import type { UserData } from '../../src/types/userData';
 import { buildInventoryItem } from '../fakes/buildInventoryItem';
@@ -7,6 +7,9 @@ import { createFakeKeyValueStore } from '../fakes/createFakeKeyValueStore';
 import { createFakeServices, startStore } from '../support/startStore';
 
 const FIRST_SCAN_TIME = Date.UTC(2024, 0, 1);
+const launchedStores: AppStore[] = [];
+
+afterEach(() => launchedStores.splice(0).forEach((store) => store.stopWorkers()));
 
 export function getPersistence(store: AppStore) {
   return store.dispatch((_dispatch, _getState, { persistence }) => persistence);
@@ -68,6 +71,18 @@ export async function restartStore({ store, services }: Awaited<ReturnType<typeo
   return startStore(copyServices(services.keyValueStore.values));
 }
 
-export async function waitUntil(isSatisfied: () => unknown) {
-  while (!isSatisfied()) await new Promise((resolve) => setImmediate(resolve));
+export function waitForPendingPromises() {
+  return new Promise((resolve) => setImmediate(resolve));
+}
+
+/** Like `startStore`, but returns as soon as the load has to wait for a timer or for the user. */
+export async function launchStore(services: ReturnType<typeof createFakeServices>) {
+  const store = createAppStore(services);
+  launchedStores.push(store);
+  await waitForPendingPromises();
+  return { store, services };
+}
+
+export function buildBackup(data: UserData) {
+  return { data, createdAt: undefined, invalidRecordCount: 0, areSettingsIntact: true };
 }
