@@ -21,10 +21,7 @@ export async function readDatabase(reader: ValueReader): Promise<DatabaseSnapsho
   const keys = await reader.readKeys();
   const rootKeys = filterKeys(keys, 'root');
   const [rootKey] = rootKeys.slice(-1);
-  const logKeys = filterKeys(keys, 'log');
-  const values = await reader.readValues([...rootKeys.slice(-1), ...logKeys]);
-
-  const root = decodeRoot(rootKey && values.get(rootKey));
+  const root = decodeRoot(rootKey && (await reader.readValues([rootKey])).get(rootKey));
   const header: Header = root?.content.header ?? { settings: DEFAULT_SETTINGS };
   // Obsolete values are removed after each checkpoint, so without a root the remaining keys are the current ones.
   const layout: Layout = root?.content.layout ?? {
@@ -39,9 +36,10 @@ export async function readDatabase(reader: ValueReader): Promise<DatabaseSnapsho
   }
 
   const loggedChanges = createChangeSet();
-  const segmentKeys = logKeys.filter((key) => getSequence(key) >= layout.firstLogSequence);
+  const segmentKeys = filterKeys(keys, 'log').filter((key) => getSequence(key) >= layout.firstLogSequence);
+  const segmentTexts = await reader.readValues(segmentKeys);
   for (const key of segmentKeys) {
-    const { content, isIntact } = decodeSegment(values.get(key));
+    const { content, isIntact } = decodeSegment(segmentTexts.get(key));
     assignChanges(loggedChanges, content);
     if (isIntact || layout.keptAsideKeys.includes(key)) continue;
     layout.keptAsideKeys.push(key);
