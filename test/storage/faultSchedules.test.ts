@@ -26,7 +26,7 @@ import {
   startStoreWith,
 } from './support';
 
-const SCHEDULE_COUNT = Number(process.env.FAULT_SCHEDULE_COUNT ?? 60);
+const SCHEDULE_COUNT = Number(process.env.FAULT_SCHEDULE_COUNT ?? 100);
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 const BARCODES = Array.from({ length: 12 }, (_, index) => buildBarcode(index));
 const BACKUP = buildBackup(buildUserData(6, 4, 3));
