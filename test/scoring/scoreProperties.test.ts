@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { computeScore } from '../../src/scoring/computeScore';
 import { findHighlights } from '../../src/scoring/findHighlights';
 import { conceptMatcher } from '../../src/scoring/findings/conceptMatcher';

@@ -23,6 +23,7 @@ export interface Evidence {
   /** The product's names in every language, and the user's. */
   names: TokenizedText;
   named: Set<Concept>;
+  excludedByName: Set<Concept>;
   categories: Set<keyof typeof categoryTags>;
   tagged: Set<keyof typeof ingredientTags>;
 }
@@ -57,6 +58,7 @@ export function collectEvidence(product: Product): Evidence {
   const texts = getLabelTexts(product);
   const nameList = [product.userName, product.name, ...Object.values(product.nameTranslations ?? {})];
   const names = tokenize(nameList.join('. '), product.language);
+  const nameAnalysis = conceptMatcher.analyzeText(names);
   const evidence: Evidence = {
     product,
     texts,
@@ -66,7 +68,8 @@ export function collectEvidence(product: Product): Evidence {
     listedFirst: new Set(),
     excluded: new Set(),
     names,
-    named: new Set(conceptMatcher.findMatches(names).map((match) => match.concept)),
+    named: new Set(nameAnalysis.matches.map((match) => match.concept)),
+    excludedByName: nameAnalysis.excludedConcepts,
     categories: classifyCategories(product.categories),
     tagged: classifyIngredients(product.ingredientTags),
   };

@@ -17,7 +17,7 @@ export const NOTE_CONCEPTS: Record<NoteId, readonly Concept[]> = {
 
 /** Lists the zero-point notes that apply to a product under any profile. */
 export function detectNotes(evidence: Evidence): NoteId[] {
-  const { product, listed, named, categories, tagged } = evidence;
+  const { product, listed, listedDirectly, named, categories, tagged } = evidence;
   const sources: ReadonlySet<string>[] = [listed, tagged, categories];
   const isRecorded = (concept: Concept): boolean => sources.some((source) => source.has(concept));
   if (getProductType(product) === 'general') return isRecorded('retinoid') ? ['retinoid'] : [];
@@ -26,7 +26,9 @@ export function detectNotes(evidence: Evidence): NoteId[] {
   // A salami lists only pork, so the name counts too, unless a usable list lacks the base: "chorizo flavour crisps".
   const isPresent = (concept: Concept, base: Concept = concept): boolean =>
     isRecorded(concept) || (named.has(concept) && (isRecorded(base) || !hasUsableList(evidence)));
-  const isRawSoftCheese = isMentioned('rawMilk') && isMentioned('cheese') && !isMentioned('hardCheese');
+  // Raw milk inside brackets belongs to a cheese of unknown kind in a dish, which is most often a grated hard one.
+  const isMadeOfRawMilk = categories.has('cheese') ? isMentioned('rawMilk') : listedDirectly.has('rawMilk');
+  const isRawSoftCheese = isMadeOfRawMilk && isMentioned('cheese') && !isMentioned('hardCheese');
   const conditions: Record<NoteId, boolean> = {
     softCheese: isPresent('mouldRipenedCheese', 'cheese') || isRawSoftCheese,
     curedMeat: isPresent('curedMeat', 'meat'),
