@@ -16,9 +16,9 @@ export interface InventoryCheckResult {
   unchecked: InventoryGroup[];
 }
 
-/** The profile that lowered the score, if one did. */
+/** The profile that triggered a factor, including a note without points. */
 export function getFlaggingProfile({ factors }: ScoreResult): ScoreFactor['profile'] {
-  return factors.find((factor) => factor.profile && factor.points < 0)?.profile;
+  return factors.find((factor) => factor.profile)?.profile;
 }
 
 function classifyProduct(product: Product, check: InventoryCheck, profile: Profile): keyof InventoryCheckResult {

@@ -7,6 +7,7 @@ const products = [
   { name: 'Spread', allergenTags: ['en:nuts'] },
   { name: 'Biscuits', traceTags: ['en:nuts'] },
   { name: 'Sweets', additives: ['en:e102'] },
+  { name: 'Pâté', ingredientsText: 'Pork liver, salt' },
   { name: 'Rice' },
   { name: 'No list', ingredientsText: undefined },
   { name: 'Finished', allergenTags: ['en:nuts'] },
@@ -32,4 +33,5 @@ test('the allergen check includes traces, skips finished products and reports th
 test('the caution check follows the profile and never clears a partial score', () => {
   expect(runCheck({ kind: 'caution' }, 'none')).toEqual({ flagged: [], unchecked: ['Manual', 'No list'] });
   expect(runCheck({ kind: 'caution' }, 'child').flagged).toEqual(['Sweets']);
+  expect(runCheck({ kind: 'caution' }, 'pregnancy').flagged).toEqual(['Pâté']);
 });
