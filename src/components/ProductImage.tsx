@@ -1,9 +1,11 @@
+import Constants from 'expo-constants';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { defineStyles } from '../theme/defineStyles';
 import { RADII } from '../theme/metrics';
 import type { ProductType } from '../types/product';
+import { formatUserAgent } from '../utils/formatUserAgent';
 import { Icon } from './Icon';
 
 interface Props {
@@ -11,6 +13,15 @@ interface Props {
   type: ProductType;
   size: number;
 }
+
+// The default headers name the phone's model on Android and the user's languages on iOS. Browsers set their own.
+const REQUEST_HEADERS =
+  Platform.OS === 'web'
+    ? undefined
+    : {
+        'User-Agent': formatUserAgent(Constants.expoConfig?.version, Constants.expoConfig?.extra?.contact),
+        'Accept-Language': '*',
+      };
 
 /** A decorative product photo, or an icon for `type` when `url` is missing or fails to load. */
 export function ProductImage({ url, type, size }: Props): ReactElement {
@@ -20,7 +31,7 @@ export function ProductImage({ url, type, size }: Props): ReactElement {
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
       {url !== undefined && url !== failedUrl ? (
         <Image
-          source={url}
+          source={{ uri: url, headers: REQUEST_HEADERS }}
           recyclingKey={url}
           accessibilityLabel=""
           contentFit="cover"

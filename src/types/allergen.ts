@@ -17,13 +17,15 @@ export const ALLERGENS = [
 ] as const;
 export type Allergen = (typeof ALLERGENS)[number];
 
-export type AlertStatus = 'contains' | 'mayContain' | 'noneListed' | 'noData';
+export type Presence = 'contains' | 'mayContain';
+
+export type AlertStatus = Presence | 'noneListed' | 'noData';
 
 export type AlertSubject = { kind: 'allergen'; allergen: Allergen } | { kind: 'avoidedTerm'; term: string };
 
 export interface AlertMatch {
   subject: AlertSubject;
-  status: 'contains' | 'mayContain';
+  status: Presence;
 }
 
 /** One product checked against the user's selected allergens and avoided terms. */

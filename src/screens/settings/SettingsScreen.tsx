@@ -15,7 +15,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Home'>): ReactEle
   return (
     <ScrollScreen title={t('common.tabs.settings')}>
       <ProfileSection />
-      <AlertsSection />
+      <AlertsSection onOpen={() => navigation.navigate('AlertSettings')} />
       <RemindersSection />
       <AppearanceSection />
       <BackupSection />
