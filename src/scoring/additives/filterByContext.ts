@@ -17,6 +17,7 @@ interface AdditiveList {
 /** Words that may stand between a class word and a name: "colorant [naturel] : [extrait de] paprika". */
 const MAXIMUM_GAP_TOKENS = 3;
 const SEPARATOR = /[,;.]/;
+const APPOSITION = /^[\s([]+$/;
 /** Sulphur dioxide is also an allergen, so trace warnings name it without its being added. */
 const ALLERGEN_ID = 'e220';
 
@@ -39,11 +40,24 @@ function isNextItem(source: TokenizedText, previous: Span, { firstToken }: Span)
   return isJoined && source.tokens[firstToken]?.boundary !== Boundary.sentence;
 }
 
+/** Whether the bare number `candidate` is a whole item after `previous`: "102, [110]", but not "102, [250] pieces". */
+function continuesEnumeration(source: TokenizedText, previous: Span, candidate: Candidate): boolean {
+  const nextIndex = candidate.lastToken + 1;
+  const isWholeItem =
+    source.tokens[nextIndex]?.boundary !== Boundary.space ||
+    findNegations(source).roles.get(nextIndex) === 'conjunction';
+  const isInSameBracket = getDepth(source, candidate.firstToken) >= getDepth(source, previous.firstToken);
+  return isWholeItem && isInSameBracket && isNextItem(source, previous, candidate);
+}
+
 function continuesList(source: TokenizedText, list: AdditiveList, candidate: Candidate): boolean {
   const { lastMember } = list;
   if (candidate.firstToken - lastMember.lastToken - 1 > MAXIMUM_GAP_TOKENS) return false;
-  if (list.isEmpty && getTextBetween(source, lastMember, candidate).includes(',')) return false;
-  if (candidate.isNumber && candidate.requiredClass && !isNextItem(source, lastMember, candidate)) return false;
+  if (getTextBetween(source, lastMember, candidate).includes(list.isEmpty ? ',' : ';')) return false;
+  // A bracket explains the member before it: "E223 (sulphites)".
+  if (!list.isEmpty && !candidate.isNumber && getDepth(source, candidate.firstToken) > list.depth) return false;
+  const isAdjacent = list.isEmpty ? isNextItem : continuesEnumeration;
+  if (candidate.isNumber && candidate.requiredClass && !isAdjacent(source, lastMember, candidate)) return false;
   const crossedTokens = source.tokens.slice(lastMember.lastToken + 1, candidate.firstToken + 1);
   return (
     crossedTokens.every(({ boundary, depth }) => boundary < Boundary.sentence && depth >= list.depth) &&
@@ -57,6 +71,13 @@ function hasTrailingClass(source: TokenizedText, candidate: Candidate, next?: Ca
   if (next.firstToken - candidate.lastToken - 1 > MAXIMUM_GAP_TOKENS) return false;
   const isOpeningList = source.tokens[next.lastToken + 1]?.boundary === Boundary.colon;
   return !isOpeningList && !SEPARATOR.test(getTextBetween(source, candidate, next));
+}
+
+/** Whether an E-number says which additive the ambiguous `candidate` means: "sulphite (E223)". */
+function isSpecifiedBy(source: TokenizedText, candidate: Candidate, next: Candidate): boolean {
+  if (!candidate.requiredClass || candidate.isNumber || !next.isNumber || next.id.startsWith(candidate.id))
+    return false;
+  return APPOSITION.test(getTextBetween(source, candidate, next));
 }
 
 function findSentenceEnd({ tokens }: TokenizedText, firstIndex: number): number {
@@ -93,9 +114,10 @@ export function filterByContext(
     const isAdditive =
       !span.requiredClass ||
       (openList && satisfiesClass(span, openList.classKey)) ||
-      (span.isNumber && previous?.isNumber && isNextItem(source, previous, span)) ||
+      (span.isNumber && previous?.isNumber && continuesEnumeration(source, previous, span)) ||
       hasTrailingClass(source, span, spans[index + 1]);
     if (!isAdditive) return;
+    if (previous && isSpecifiedBy(source, previous, span)) accepted.pop();
     accepted.push(span);
     list = openList && {
       ...openList,

@@ -1,3 +1,4 @@
+import { findNegations } from '../matcher/negation';
 import { Boundary, type Token, type TokenizedText } from '../matcher/tokenize';
 import context from '../ruleTable/additiveVocabulary/context.json';
 import { isCataloguedAdditive } from './additiveCatalogue';
@@ -5,7 +6,7 @@ import type { Candidate } from './candidate';
 
 /** Latin, Cyrillic and Greek E, and the Codex prefixes. Thai labels join the prefix to the preceding word. */
 const PREFIX = /^(?:e|\u0435|\u03b5|ins|sin)$|[\u0e00-\u0e7f](?:e|ins)$/;
-const PREFIX_SEPARATOR = /^\s*[-‐‑–.:]?\s*$/;
+const PREFIX_SEPARATOR = /^[\s\-‐‑–.:]{0,3}$/;
 const ATTACHED_SUFFIX = /^([a-h]?)(?:i{1,3}|iv|vi{0,3}|ix)?$/;
 const ROMAN_NUMERAL = /^(?:i{1,3}|iv|vi{0,3}|ix)$/;
 const UNIT_SYMBOL = /^\s*[%°]/;
@@ -63,8 +64,11 @@ export function findNumberCandidates(source: TokenizedText): Candidate[] {
     const prefixIndex = findPrefixIndex(source, index, token);
     const isAttached = prefixIndex !== undefined && token.boundary <= Boundary.hyphen;
     if (!isAttached && isAmount(source, index)) return;
+    const firstToken = prefixIndex ?? index;
+    const { starts, ends } = findNegations(source);
+    if (starts.has(firstToken) || ends.has(lastToken)) return;
     const requiredClass = prefixIndex === undefined ? 'additiveClass' : undefined;
-    candidates.push({ id, firstToken: prefixIndex ?? index, lastToken, isNumber: true, requiredClass });
+    candidates.push({ id, firstToken, lastToken, isNumber: true, requiredClass });
   });
   return candidates;
 }

@@ -42,24 +42,28 @@ function findCations(text: SaltText, { firstToken, lastToken }: AdditiveTerm): A
   return preceding.length === 0 || (hasPreposition && following.length > 0) ? following : preceding;
 }
 
-/** Aluminium and a second cation form one salt; any other cations form one salt each. */
+/** A dominant cation absorbs the others ("sodium aluminium phosphate"); otherwise each cation forms its own salt. */
 function listSaltIds(idsByCation: IdsByCation, cationKeys: readonly string[]): string[] {
-  const aluminiumSaltId = cationKeys.includes('aluminium') && idsByCation.aluminium;
-  if (!aluminiumSaltId) return cationKeys.flatMap((key) => idsByCation[key] ?? []);
-  return [cationKeys.map((key) => DOUBLE_SALTS[aluminiumSaltId]?.[key]).find(Boolean) ?? aluminiumSaltId];
+  const dominantId = idsByCation[cationKeys.find((key) => salts.dominantCations.includes(key)) ?? ''];
+  if (!dominantId) return cationKeys.flatMap((key) => idsByCation[key] ?? []);
+  return [cationKeys.map((key) => DOUBLE_SALTS[dominantId]?.[key]).find(Boolean) ?? dominantId];
 }
 
-/** Pairs anions with cations in any word order: "sodium nitrite", "Natriumnitrit", "nitrite de sodium". */
+/**
+ * Pairs anions with cations in any word order: "sodium nitrite", "Natriumnitrit", "nitrite de sodium".
+ * The names of sorbitan esters have the same grammar.
+ */
 export function findSaltCandidates(tokens: readonly Token[], terms: readonly AdditiveTerm[]): Candidate[] {
   const text: SaltText = { tokens, cationsByToken: new Map(), occupiedTokens: new Set() };
   for (const term of terms) {
     const { kind, firstToken, lastToken } = term;
-    if (kind === 'cation') text.cationsByToken.set(firstToken, [...(text.cationsByToken.get(firstToken) ?? []), term]);
+    if (kind === 'cation') text.cationsByToken.set(lastToken, [...(text.cationsByToken.get(lastToken) ?? []), term]);
     else if (kind !== 'context') text.occupiedTokens.add(firstToken).add(lastToken);
   }
+  const nameTokens = new Set(terms.filter(({ kind }) => kind === 'name').map(({ lastToken }) => lastToken));
   return terms.flatMap((anion): Candidate[] => {
     const idsByCation = anion.kind === 'anion' && ANIONS[anion.key]?.additives;
-    if (!idsByCation) return [];
+    if (!idsByCation || nameTokens.has(anion.firstToken)) return [];
     const cations = findCations(text, anion);
     const firstToken = Math.min(anion.firstToken, ...cations.map((cation) => cation.firstToken));
     const lastToken = Math.max(anion.lastToken, ...cations.map((cation) => cation.lastToken));

@@ -8,7 +8,7 @@ interface CosmeticIngredient {
   code: string;
   /** The INCI name, which labels use in every language. */
   name: string;
-  /** Annex and entry of Regulation (EC) 1223/2009, such as `II/1666`. */
+  /** The annex of Regulation (EC) 1223/2009 and, where known, its entry: `II/1666`. */
   entry: string;
   /** Other spellings, in the matcher's term syntax. */
   terms?: string[];
@@ -17,7 +17,7 @@ interface CosmeticIngredient {
 }
 
 const REGULATION_URL = 'https://eur-lex.europa.eu/eli/reg/2009/1223';
-const PROHIBITED_ANNEX = 'II/';
+const PROHIBITED_ANNEX = 'II';
 
 let ingredientsByCode: Map<string, CosmeticIngredient> | undefined;
 
@@ -47,7 +47,7 @@ export function getCosmeticRule(code: string): CosmeticRule {
   return {
     code,
     name: ingredient.name,
-    isProhibitedInEu: ingredient.entry.startsWith(PROHIBITED_ANNEX),
+    isProhibitedInEu: ingredient.entry.split('/')[0] === PROHIBITED_ANNEX,
     ...evidence,
     ...describeEvidence(evidence, englishTexts),
   };
