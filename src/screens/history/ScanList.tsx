@@ -62,7 +62,8 @@ export function ScanList({ filter, mode, selectedBarcodes, onPressProduct, onCle
     <FlashList
       ref={listRef}
       data={entries}
-      keyExtractor={(entry) => entry.id}
+      // FlashList renders cells in the order of their keys' creation, so id keys would put a new scan last in focus order.
+      keyExtractor={(_entry, index) => String(index)}
       renderItem={({ item: entry }) => {
         const isSelected = selectedBarcodes.includes(entry.barcode);
         return (

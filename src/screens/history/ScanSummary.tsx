@@ -24,6 +24,7 @@ const STATUS_ICONS: Record<ScanStatus, IconName> = {
 };
 
 const CONTROL_WIDTH = 40;
+const MIN_WIDTH_FOR_FULL_SIZE = 345;
 const MIN_WIDTH_FOR_THUMBNAIL = 300;
 const MIN_WIDTH_FOR_COLUMNS = 220;
 
@@ -31,15 +32,16 @@ export function ScanSummary({ details, hasAdjacentControl }: Props): ReactElemen
   const { t } = useTranslation();
   const { product, name, date, status, score, alerts } = details;
   const width = useTextWidth() - (hasAdjacentControl ? CONTROL_WIDTH : 0);
+  const isCompact = width < MIN_WIDTH_FOR_FULL_SIZE;
   const hasColumns = width >= MIN_WIDTH_FOR_COLUMNS;
   return (
     <View style={styles.summary}>
-      <View style={hasColumns ? styles.columns : styles.stack}>
+      <View style={[hasColumns ? styles.columns : styles.stack, isCompact && styles.compact]}>
         {width >= MIN_WIDTH_FOR_THUMBNAIL && (
           <ProductImage
             url={product?.thumbnailUrl ?? product?.imageUrl}
             type={product ? getProductType(product) : 'food'}
-            size={52}
+            size={isCompact ? 40 : 52}
           />
         )}
         <View style={[styles.text, hasColumns && styles.textColumn]}>
@@ -77,7 +79,8 @@ export function ScanSummary({ details, hasAdjacentControl }: Props): ReactElemen
 const styles = StyleSheet.create({
   summary: { flex: 1, gap: 8 },
   columns: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  stack: { alignItems: 'flex-start', gap: 8 },
+  stack: { alignItems: 'flex-start' },
+  compact: { gap: 8 },
   text: { maxWidth: '100%', gap: 1 },
   textColumn: { flex: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 4 },
