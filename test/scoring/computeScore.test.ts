@@ -119,6 +119,7 @@ describe('clamping and caps', () => {
     ['0.0 in the name', { name: 'Lager 0.0', ingredientsText: 'water, barley malt, hops' }],
     ['the nutriments of a solid', { ingredientsText: undefined, nutriments: { fat: 35, protein: 15 } }],
     ['a food category', { categories: [...ALCOHOLIC, 'en:snacks'], ingredientsText: 'oats, barley malt' }],
+    ['the nutriments of bread', { ingredientsText: 'wheat, water, yeast', nutriments: { protein: 7, salt: 1 } }],
     ['its ingredients', { ingredientsText: 'orange juice' }],
   ])('ignores an alcoholic category that %s contradicts', (_description, overrides) => {
     expect(listScores({ categories: ALCOHOLIC, ...overrides })).toEqual([100, 100, 100]);

@@ -61,6 +61,9 @@ describe('createMatcher', () => {
     'Gluten ve kafein içermez.',
     'Free from milk, egg and gluten.',
     'no added milk',
+    'Formulated without milk, egg or gluten.',
+    'Ohne Gluten und Laktose.',
+    'Gluten and milk free.',
     'NÃO CONTÉM GLÚTEN',
   ])('drops the negated terms of %j', (text) => {
     expect(findConcepts(text)).toEqual([]);
@@ -71,6 +74,11 @@ describe('createMatcher', () => {
     ['farine sans gluten et lait', ['milk']],
     ['lactose-free milk', ['milk']],
     ['non fat milk', ['milk']],
+    ['non-hydrogenated oil or butter', ['milk']],
+    ['No salt added margarine or butter', ['milk']],
+    ['Eggs and gluten free oats', ['egg']],
+    ['Flour free from gluten, sugar and eggs.', ['egg']],
+    ['Contains no more than 2% milk.', ['milk']],
     ['egg free range', ['egg']],
     ['Biofreilandeier', ['egg']],
     ['milk free from gluten', ['milk']],

@@ -11,6 +11,8 @@ import { hasUsableList, type Evidence } from './collectEvidence';
 const DRINK_MAXIMUMS: Nutriments = { fat: 20, protein: 8, salt: 1.5, fibre: 4 };
 /** Above these, a product filed under beverages is a powder or a syrup. */
 const READY_TO_DRINK_MAXIMUMS: Nutriments = { ...DRINK_MAXIMUMS, energyKcal: 150, sugars: 30 };
+/** Separates beer, wine and spirits from bread and other foods made of the same grain or fruit. */
+const FERMENTED_DRINK_MAXIMUMS: Nutriments = { fat: 1, protein: 2, salt: 0.3 };
 const ZERO_PERCENT = /(^|[^\d.,])0[.,]0($|\D)|(^|[^\d.,])0 ?% ?(alc|alk|vol)/i;
 
 const alcoholFreeMatcher = createMatcher({ alcoholFree: { terms: drinkVocabulary.alcoholicDrink.qualifiers } });
@@ -40,23 +42,22 @@ export function isAlcoholicProduct(evidence: Evidence): boolean {
   if (alcoholPercent) return alcoholPercent > SCORE_RULES.alcoholicAbovePercent;
 
   const isNamedAsDrink = named.has('alcoholicDrink');
+  const isDescribedAsDrink = isNamedAsDrink && (listedDirectly.has('hops') || listedFirst.has('alcoholicDrink'));
   // A typed label has no category, so its name and ingredients together stand in for one.
   const isUncategorizedDrink =
-    product.categories.length === 0 &&
-    getProductType(product) === 'food' &&
-    isNamedAsDrink &&
-    (listedDirectly.has('hops') || listedFirst.has('alcoholicDrink'));
+    product.categories.length === 0 && getProductType(product) === 'food' && isDescribedAsDrink;
   if (!categories.has('alcoholicDrink') && !isUncategorizedDrink) return false;
 
   const listsAlcohol = listed.has('ethanol') || listed.has('alcoholicDrink');
   if (isDeclaredAlcoholFree(evidence, listsAlcohol) || exceedsAny(product, DRINK_MAXIMUMS)) return false;
-  if (categories.has('solidFood')) return isNamedAsDrink && listedDirectly.has('hops');
+  if (categories.has('solidFood')) return isDescribedAsDrink;
   if (listsAlcohol) return true;
   if (alcoholPercent === 0 && categories.has('softDrink')) return false;
   if (isNamedAsDrink) return true;
   if (alcoholPercent === 0) return false;
   if (listed.has('hops')) return true;
-  return !categories.has('softDrink') && (listStatus !== 'readable' || listed.has('fermentationInput'));
+  const canBeFermented = listed.has('fermentationInput') && !exceedsAny(product, FERMENTED_DRINK_MAXIMUMS);
+  return !categories.has('softDrink') && (listStatus !== 'readable' || canBeFermented);
 }
 
 /** `hasStimulant`: the record shows caffeine or guarana. */

@@ -1,4 +1,4 @@
-import { createMatcher } from '../matcher/createMatcher';
+import { createMatcher, type ConceptVocabulary } from '../matcher/createMatcher';
 import alcoholicDrink from '../ruleTable/vocabulary/alcoholicDrink.json';
 import botanicals from '../ruleTable/vocabulary/botanicals.json';
 import caffeine from '../ruleTable/vocabulary/caffeine.json';
@@ -7,13 +7,22 @@ import cheese from '../ruleTable/vocabulary/cheese.json';
 import context from '../ruleTable/vocabulary/context.json';
 import ethanol from '../ruleTable/vocabulary/ethanol.json';
 import meatAndFish from '../ruleTable/vocabulary/meatAndFish.json';
+import servingSuggestions from '../ruleTable/vocabulary/servingSuggestions.json';
+
+/** A drink named in a serving suggestion ("with a cup of tea") is not an ingredient. */
+function excludeServingSuggestions(drink: ConceptVocabulary): ConceptVocabulary {
+  return {
+    ...drink,
+    leadingQualifiers: { ...drink.leadingQualifiers, serving: Object.values(servingSuggestions).flat() },
+  };
+}
 
 const vocabulary = {
   ...caffeine,
-  ...caffeineSource,
+  caffeineSource: excludeServingSuggestions(caffeineSource.caffeineSource),
   ...botanicals,
   ...ethanol,
-  ...alcoholicDrink,
+  alcoholicDrink: excludeServingSuggestions(alcoholicDrink.alcoholicDrink),
   ...cheese,
   ...meatAndFish,
   ...context,

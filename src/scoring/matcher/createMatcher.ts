@@ -9,11 +9,11 @@ export interface ConceptVocabulary {
   terms: TermsByLanguage;
   /** Mask the terms of this concept that they overlap, and nothing else: "cocoa butter", `*kokosmilch*`. */
   lookalikes?: TermsByLanguage;
-  /** Cancel the terms of this concept that stand within four words in the same ingredient: "decaffeinated". */
+  /** Cancel the terms of this concept that stand nearby in the same ingredient: "decaffeinated". */
   qualifiers?: TermsByLanguage;
   /** Qualifiers that cancel only the terms after them: "vinaigre". */
   leadingQualifiers?: TermsByLanguage;
-  /** Qualifiers that cancel only the terms up to two words before them: "vinegar". */
+  /** Qualifiers that cancel only the terms just before them: "vinegar". */
   trailingQualifiers?: TermsByLanguage;
 }
 

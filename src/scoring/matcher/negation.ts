@@ -26,18 +26,37 @@ function getCrossedBoundary(tokens: readonly Token[], index: number, direction: 
   return tokens[direction === 1 ? index : index + 1]?.boundary ?? Boundary.sentence;
 }
 
-/** The word after a negator, and each word that "or" or "nor" adds: "sans [gluten] ni [lactose]". */
-function listFollowingWords(tokens: readonly Token[], roles: Map<number, Role>, firstIndex: number): number[] {
+function startsSentence(tokens: readonly Token[], index: number): boolean {
+  return getCrossedBoundary(tokens, index, 1) === Boundary.sentence;
+}
+
+/**
+ * The word after a negator, and each word that a conjunction adds: "sans [gluten] ni [lactose]". "And" continues only
+ * a statement of its own, since inside a list it introduces the next ingredient.
+ */
+function listFollowingWords(tokens: readonly Token[], roles: Map<number, Role>, negator: PhraseHit<Role>): number[] {
+  const isStatement = startsSentence(tokens, negator.firstToken);
   const indexes: number[] = [];
   let wordCount = 0;
-  for (let index = firstIndex; index < firstIndex + MAXIMUM_LIST_TOKENS; index += 1) {
-    if (getCrossedBoundary(tokens, index, 1) > Boundary.space || wordCount > MAXIMUM_ITEM_TOKENS) break;
+  for (let index = negator.lastToken + 1; index <= negator.lastToken + MAXIMUM_LIST_TOKENS; index += 1) {
+    if (getCrossedBoundary(tokens, index, 1) > Boundary.space || wordCount > (isStatement ? 2 : 1)) break;
     const role = roles.get(index);
     if (wordCount === 0) indexes.push(index);
-    if (role === 'negativeConjunction') wordCount = 0;
-    else if (role !== 'filler') wordCount += 1;
+    if (negator.value === 'beforeAdjective') break;
+    if (role === 'negativeConjunction' || (role === 'conjunction' && isStatement && wordCount === 1)) wordCount = 0;
+    else if (role !== 'filler' || wordCount > 0) wordCount += 1;
   }
   return indexes;
+}
+
+/** The word before a negator, and both words of a sentence like "[Gluten] and [dairy] free." */
+function listPrecedingWords(tokens: readonly Token[], roles: Map<number, Role>, negator: PhraseHit<Role>): number[] {
+  const { firstToken, lastToken } = negator;
+  if (getCrossedBoundary(tokens, firstToken, 1) > Boundary.space) return [];
+  const isStatement = startsSentence(tokens, firstToken - 3) && startsSentence(tokens, lastToken + 1);
+  return isStatement && roles.get(firstToken - 2) === 'conjunction'
+    ? [firstToken - 3, firstToken - 1]
+    : [firstToken - 1];
 }
 
 /**
@@ -73,7 +92,11 @@ function listEnumeration(
 }
 
 /** The words that share the suffix of the token at `lastIndex`: "[gluten]- und laktosefrei". */
-function listSuspendedWords({ text, tokens }: TokenizedText, roles: Map<number, Role>, lastIndex: number): number[] {
+export function listSuspendedWords(
+  { text, tokens }: TokenizedText,
+  roles: Map<number, Role>,
+  lastIndex: number,
+): number[] {
   const indexes: number[] = [];
   if (roles.get(lastIndex - 1) !== 'conjunction') return indexes;
   for (let index = lastIndex - 2; indexes.length < MAXIMUM_LIST_TOKENS; index -= 1) {
@@ -97,15 +120,17 @@ export const findNegations = memoizeByReference((source: TokenizedText): Negatio
   }
   const starts: number[] = [];
   const ends: number[] = [];
-  for (const { value: role, firstToken, lastToken } of hits) {
-    if (role === 'beforeWord' || role === 'beforeList')
-      starts.push(...listFollowingWords(tokens, roles, lastToken + 1));
-    if (role === 'beforeList') starts.push(...listEnumeration(tokens, roles, lastToken + 1, 1));
-    if (role === 'afterList') ends.push(...listEnumeration(tokens, roles, firstToken - 1, -1));
-    if (role === 'negatedWord') ends.push(lastToken, ...listSuspendedWords(source, roles, lastToken));
-    if ((role === 'afterWord' || role === 'afterList') && getCrossedBoundary(tokens, firstToken, 1) <= Boundary.space) {
-      ends.push(firstToken - 1);
+  for (const hit of hits) {
+    const { value: role, firstToken, lastToken } = hit;
+    if (role.startsWith('before')) starts.push(...listFollowingWords(tokens, roles, hit));
+    else if (role.startsWith('after')) ends.push(...listPrecedingWords(tokens, roles, hit));
+    else if (role === 'negatedWord') ends.push(lastToken, ...listSuspendedWords(source, roles, lastToken));
+
+    // Inside a list, "libre de" describes one ingredient: "harina libre de gluten, azúcar y huevo."
+    if (role === 'beforeList' || (role === 'beforeWordOrList' && startsSentence(tokens, firstToken))) {
+      starts.push(...listEnumeration(tokens, roles, lastToken + 1, 1));
     }
+    if (role === 'afterList') ends.push(...listEnumeration(tokens, roles, firstToken - 1, -1));
   }
   return { starts: new Set(starts), ends: new Set(ends), roles };
 });

@@ -1,10 +1,10 @@
-import { findNegations } from './negation';
+import { findNegations, listSuspendedWords } from './negation';
 import { Boundary, type TokenizedText } from './tokenize';
 
 /** The number of words that each kind of qualifier covers before and after itself. */
 const DISTANCES = {
-  qualifiers: { before: 4, after: 4 },
-  leadingQualifiers: { before: 0, after: 4 },
+  qualifiers: { before: 6, after: 4 },
+  leadingQualifiers: { before: 0, after: 7 },
   trailingQualifiers: { before: 2, after: 0 },
 };
 const BRACKET_DISTANCE = 2;
@@ -28,9 +28,13 @@ export function getQualifierScope(
   const isAlone = !isJoined(firstToken) && !isJoined(lastToken + 1);
   if (kind === 'qualifiers' && isAlone && (opensBracket(first) || getBoundary(first) === Boundary.item)) first -= 1;
   while (firstToken - first < before && isJoined(first) && isPlain(first - 1)) first -= 1;
+  first = Math.min(first, ...listSuspendedWords(source, roles, firstToken));
 
   let last = lastToken;
-  while (last - lastToken < after && isJoined(last + 1) && isPlain(last + 1)) last += 1;
+  // A repeated preposition continues the scope: "vinaigre d'alcool et de vin".
+  const continues = (index: number): boolean =>
+    isPlain(index) || (roles.get(index) === 'conjunction' && roles.get(index + 1) === 'filler');
+  while (last - lastToken < after && isJoined(last + 1) && continues(last + 1)) last += 1;
   // The first words in a following bracket name what the ingredient is made from: "vinegar (white wine, sulphites)".
   if (opensBracket(last + 1) && isPlain(last + 1)) {
     const bracketLimit = last + BRACKET_DISTANCE;
