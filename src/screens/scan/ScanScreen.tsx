@@ -5,10 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ScrollScreen } from '../../components/ScrollScreen';
+import { SegmentedChoice } from '../../components/SegmentedChoice';
 import { Sheet } from '../../components/Sheet';
 import type { TabScreenProps } from '../../navigation/routes';
 import { PALETTES } from '../../theme/palette';
-import { parsePackCode } from '../../utils/parsePackCode';
+import { SCAN_MODES } from '../../types/batchEntry';
+import { BatchBar } from '../batch/BatchBar';
+import { LatestReadCard } from '../batch/LatestReadCard';
+import { useLatestWarning } from '../batch/useLatestWarning';
 import { BarcodeCamera } from './BarcodeCamera';
 import { CameraControls } from './CameraControls';
 import { CameraNotice } from './CameraNotice';
@@ -18,7 +22,7 @@ import { ScanToolbar } from './ScanToolbar';
 import { useCameraAccess } from './useCameraAccess';
 import { useIsForeground } from './useIsForeground';
 import { useOpenProduct } from './useOpenProduct';
-import { useReadGate } from './useReadGate';
+import { useScanMode } from './useScanMode';
 import { Viewfinder } from './Viewfinder';
 
 export function ScanScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
@@ -30,20 +34,45 @@ export function ScanScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
   const isVisible = useIsForeground() && isFocused;
   const { status, canRequest, requestAccess, reportFailure } = useCameraAccess(isVisible);
   const isDecoding = isVisible && isCameraReady && !isSheetOpen;
-  const { readGate, hasAcceptedPackInView } = useReadGate(isDecoding);
   const openProduct = useOpenProduct(navigation, () => setIsSheetOpen(false));
+  const { mode, hasBatch, latestEntry, hasAcceptedPackInView, selectMode, submitSymbol, submitTypedBarcode } =
+    useScanMode({ isFocused, isDecoding, onCheck: openProduct });
+  const warningEntry = useLatestWarning();
 
-  function handleDecodedSymbol(text: string, format: string): void {
-    const code = isDecoding ? parsePackCode(text, format) : undefined;
-    const outcome = code && readGate.submitRead(code);
-    if (outcome?.kind === 'accepted') openProduct(outcome.code);
+  function submitSheet(barcode: string): void {
+    submitTypedBarcode(barcode);
+    if (mode !== 'check') setIsSheetOpen(false);
   }
 
-  function handleTypedBarcode(barcode: string): void {
-    readGate.markAccepted(barcode);
-    openProduct({ barcode });
-  }
-
+  const modeControls = (
+    <>
+      <SegmentedChoice
+        label={t('scan.modeLabel')}
+        options={SCAN_MODES.map((value) => ({ value, label: t(`scan.modes.${value}`) }))}
+        value={mode}
+        onChange={selectMode}
+      />
+      {(hasBatch || mode !== 'check') && (
+        <BatchBar
+          mode={mode}
+          warningEntry={warningEntry}
+          onDone={() => (hasBatch ? navigation.navigate('BatchSummary') : selectMode('check'))}
+        />
+      )}
+    </>
+  );
+  const latestRead = mode !== 'check' && (
+    <View role="status">
+      {latestEntry && (
+        <LatestReadCard
+          key={latestEntry.id}
+          entry={latestEntry}
+          shouldAnnounce={isFocused}
+          onOpenProduct={(barcode) => navigation.navigate('ProductDetail', { barcode })}
+        />
+      )}
+    </View>
+  );
   const decodingStatus = hasAcceptedPackInView ? 'holding' : 'searching';
   return (
     <>
@@ -53,35 +82,43 @@ export function ScanScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
           <BarcodeCamera
             isActive={isVisible && status === 'granted'}
             isTorchOn={isTorchOn}
-            onDecode={handleDecodedSymbol}
+            onDecode={submitSymbol}
             onReadyChange={setIsCameraReady}
             onFailure={reportFailure}
           />
           <Viewfinder
-            instruction={t('scan.instructions.check')}
+            instruction={t(`scan.instructions.${mode}`)}
             status={isCameraReady ? decodingStatus : 'starting'}
             isSweeping={isDecoding}
           />
           <CameraControls
-            header={null}
+            header={modeControls}
             footer={
-              <ScanToolbar
-                isTorchOn={isTorchOn}
-                onToggleTorch={() => setIsTorchOn(!isTorchOn)}
-                onEnterManually={() => setIsSheetOpen(true)}
-              />
+              <>
+                {latestRead}
+                <ScanToolbar
+                  isTorchOn={isTorchOn}
+                  onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+                  onEnterManually={() => setIsSheetOpen(true)}
+                />
+              </>
             }
           />
         </View>
       ) : (
         <ScrollScreen title={t('common.tabs.scan')}>
+          {modeControls}
           {status === 'undetermined' ? (
-            <CameraPrompt onRequestAccess={requestAccess} onEnterManually={() => setIsSheetOpen(true)} />
+            <>
+              {latestRead}
+              <CameraPrompt onRequestAccess={requestAccess} onEnterManually={() => setIsSheetOpen(true)} />
+            </>
           ) : (
             <>
               <CameraNotice reason={status} onRetry={canRequest ? requestAccess : undefined} />
+              {latestRead}
               <Card>
-                <ManualEntryForm onSubmit={handleTypedBarcode} />
+                <ManualEntryForm onSubmit={submitTypedBarcode} />
               </Card>
             </>
           )}
@@ -89,7 +126,7 @@ export function ScanScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
       )}
       {isSheetOpen && isFocused && (
         <Sheet title={t('scan.manual.title')} onClose={() => setIsSheetOpen(false)}>
-          <ManualEntryForm autoFocus onSubmit={handleTypedBarcode} />
+          <ManualEntryForm autoFocus onSubmit={submitSheet} />
         </Sheet>
       )}
     </>
