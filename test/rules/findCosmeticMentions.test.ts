@@ -28,7 +28,7 @@ test.each([
   't-Butyl Hydroquinone, Hydroquinone Methyl Ether',
   'Toluene-2,5-Diamine Sulfate, 2-Methylresorcinol, Phenylethyl Resorcinol',
   'Cyclopentasiloxane, Diethyl Phthalate, Zinc PCA, Sorbic Acid, Camphor, Calcium Sodium Borosilicate',
-  'Ethyl Trimethylbenzoyl Phenylphosphinate, Hydroxypinacolone Retinoate',
+  'Ethyl Trimethylbenzoyl Phenylphosphinate, Hydroxypinacolone Retinoate, Ethoxyphenyl Methylpropional',
   'Formaldehyde-free. Sans hydroquinone. Ohne Triclosan.',
   'Free from formaldehyde, toluene and dibutyl phthalate.',
 ])('"%s" holds no ingredient with a rule', (text) => {

@@ -9,10 +9,10 @@ import salts from '../ruleTable/additiveVocabulary/salts.json';
 import sweeteners from '../ruleTable/additiveVocabulary/sweeteners.json';
 import texturisers from '../ruleTable/additiveVocabulary/texturisers.json';
 
-type TermKind = 'name' | 'inColourList' | 'inAdditiveList' | 'anion' | 'cation' | 'context';
+type TermKind = 'name' | 'firstOfPair' | 'inColourList' | 'inAdditiveList' | 'anion' | 'cation' | 'context';
 type TermEntry = readonly [key: string, terms: readonly string[]];
 
-/** `key` is an additive id for the three kinds of name, and a key of salts.json or context.json otherwise. */
+/** `key` is a key of salts.json or context.json for the last three kinds, and an additive id otherwise. */
 export interface AdditiveTerm extends Pick<Match, 'firstToken' | 'lastToken'> {
   kind: TermKind;
   key: string;
@@ -20,17 +20,25 @@ export interface AdditiveTerm extends Pick<Match, 'firstToken' | 'lastToken'> {
 
 let matcher: Matcher | undefined;
 
-/** "Yellow 5", "Yellow No. 5", and both orders of "Yellow 5 & 6", which is listed under each of its colours. */
+/** "Yellow 5 Lake", "Yellow No. 5" and "FD&C #5 Yellow". */
 function listUsColourTerms(): TermEntry[] {
   return numberedColours.usColours.flatMap(({ words, numbers }) =>
-    Object.entries(numbers).map(([number, id]): TermEntry => {
-      const pairTerms = Object.keys(numbers)
+    Object.entries(numbers).map(([number, id]): TermEntry => [
+      id,
+      [`${words} dye|lake? ${number} lake?`, `${words} no.|n|nr|number ${number} lake?`, `fd&c no? ${number} ${words}`],
+    ]),
+  );
+}
+
+/** "Yellow 5 & 6", listed under the colour at `position`. */
+function listUsColourPairTerms(position: 'first' | 'second'): TermEntry[] {
+  return numberedColours.usColours.flatMap(({ words, numbers }) =>
+    Object.entries(numbers).flatMap(([number, id]): TermEntry[] => {
+      const otherNumbers = Object.keys(numbers)
         .filter((otherNumber) => otherNumber !== number)
-        .flatMap((otherNumber) => [
-          `${words} no.? ${number} lake? and|y? no.? ${otherNumber}`,
-          `${words} no.? ${otherNumber} lake? and|y? no.? ${number}`,
-        ]);
-      return [id, [`${words} dye|lake? ${number} lake?`, `${words} no.|n|nr|number ${number} lake?`, ...pairTerms]];
+        .join('|');
+      const [first, second] = position === 'first' ? [number, otherNumbers] : [otherNumbers, number];
+      return otherNumbers ? [[id, [`${words} no.|nos? ${first} lake? and|y? no? ${second}`]]] : [];
     }),
   );
 }
@@ -49,7 +57,8 @@ function buildVocabulary(): Record<string, ConceptVocabulary> {
   };
   for (const names of [colours, sweeteners, acidsAndPreservatives, texturisers])
     addTerms('name', Object.entries(names));
-  addTerms('name', [...listUsColourTerms(), ...listColourIndexTerms()]);
+  addTerms('name', [...listUsColourTerms(), ...listUsColourPairTerms('second'), ...listColourIndexTerms()]);
+  addTerms('firstOfPair', listUsColourPairTerms('first'));
   addTerms('inColourList', Object.entries(contextual.inColourList));
   addTerms('inAdditiveList', Object.entries(contextual.inAdditiveList));
   for (const [anion, { terms }] of Object.entries(salts.anions)) addTerms('anion', [[anion, terms]]);

@@ -12,8 +12,9 @@ function findNameCandidates(source: TokenizedText, terms: readonly AdditiveTerm[
   return terms.flatMap(({ kind, key: id, firstToken, lastToken }): Candidate[] => {
     if (kind === 'inColourList') return [{ id, firstToken, lastToken, requiredClass: 'colourClass' }];
     if (kind === 'inAdditiveList') return [{ id, firstToken, lastToken, requiredClass: 'additiveClass' }];
-    // "Peppers, red 3%" is not Red 3.
-    return kind === 'name' && !isAmount(source, lastToken) ? [{ id, firstToken, lastToken }] : [];
+    // "Peppers, red 3%" is not Red 3, and "Red 40, 2% or less" is Red 40 without Red 2.
+    const isName = kind === 'firstOfPair' || (kind === 'name' && !isAmount(source, lastToken));
+    return isName ? [{ id, firstToken, lastToken }] : [];
   });
 }
 

@@ -25,15 +25,17 @@ export function isAmount({ text, tokens }: TokenizedText, index: number): boolea
 }
 
 /** The token index of the "E" or "INS" that introduces `numberToken`, at token `index`. */
-function findPrefixIndex({ text, tokens }: TokenizedText, index: number, numberToken: Token): number | undefined {
+function findPrefixIndex(source: TokenizedText, index: number, numberToken: Token): number | undefined {
+  const { text, tokens } = source;
   const prefix = tokens[index - 1];
   const precedingWord = tokens[index - 2]?.word ?? '';
   if (prefix?.word === 'no' && precedingWord.endsWith('ins')) return index - 2;
   if (!prefix || !PREFIX.test(prefix.word)) return undefined;
   if (!PREFIX_SEPARATOR.test(text.slice(prefix.end, numberToken.start))) return undefined;
   if (numberToken.boundary <= Boundary.hyphen || prefix.boundary > Boundary.space) return index - 1;
-  // Inside a phrase, a detached "e" or "sin" is an Italian, Portuguese or Spanish word.
-  const isWord = ['e', 'sin'].includes(text.slice(prefix.start, prefix.end));
+  // Inside a phrase, a detached "e" or "sin" is an Italian, Portuguese or Spanish word, unless it follows a conjunction.
+  const followsConjunction = findNegations(source).roles.get(index - 2) === 'conjunction';
+  const isWord = !followsConjunction && ['e', 'sin'].includes(text.slice(prefix.start, prefix.end));
   return isWord || precedingWord.includes('itamin') ? undefined : index - 1;
 }
 

@@ -42,6 +42,18 @@ function findCations(text: SaltText, { firstToken, lastToken }: AdditiveTerm): A
   return preceding.length === 0 || (hasPreposition && following.length > 0) ? following : preceding;
 }
 
+/** The anion beside `anion` that a conjunction joins to it, and whose cation it shares: "sodium nitrite and nitrate". */
+function findCoordinatedAnion(
+  text: SaltText,
+  anion: AdditiveTerm,
+  neighbours: readonly AdditiveTerm[],
+): AdditiveTerm | undefined {
+  return neighbours.find(({ kind, firstToken }) => {
+    const middleWord = text.tokens[(firstToken + anion.firstToken) / 2]?.word ?? '';
+    return kind === 'anion' && Math.abs(firstToken - anion.firstToken) === 2 && salts.conjunctions.includes(middleWord);
+  });
+}
+
 /** A dominant cation absorbs the others ("sodium aluminium phosphate"); otherwise each cation forms its own salt. */
 function listSaltIds(idsByCation: IdsByCation, cationKeys: readonly string[]): string[] {
   const dominantId = idsByCation[cationKeys.find((key) => salts.dominantCations.includes(key)) ?? ''];
@@ -61,15 +73,17 @@ export function findSaltCandidates(tokens: readonly Token[], terms: readonly Add
     else if (kind !== 'context') text.occupiedTokens.add(firstToken).add(lastToken);
   }
   const nameTokens = new Set(terms.filter(({ kind }) => kind === 'name').map(({ lastToken }) => lastToken));
-  return terms.flatMap((anion): Candidate[] => {
+  return terms.flatMap((anion, index): Candidate[] => {
     const idsByCation = anion.kind === 'anion' && ANIONS[anion.key]?.additives;
     if (!idsByCation || nameTokens.has(anion.firstToken)) return [];
     const cations = findCations(text, anion);
     const firstToken = Math.min(anion.firstToken, ...cations.map((cation) => cation.firstToken));
     const lastToken = Math.max(anion.lastToken, ...cations.map((cation) => cation.lastToken));
-    const cationKeys = cations.length > 0 ? cations.map((cation) => cation.key) : ['unspecified'];
-    return listSaltIds(idsByCation, cationKeys).map((id) => {
-      const isAmbiguous = cations.length === 0 || salts.nutrients.includes(id);
+    const partner =
+      cations.length === 0 && findCoordinatedAnion(text, anion, terms.slice(Math.max(0, index - 1), index + 2));
+    const cationKeys = (partner ? findCations(text, partner) : cations).map((cation) => cation.key);
+    return listSaltIds(idsByCation, cationKeys.length > 0 ? cationKeys : ['unspecified']).map((id) => {
+      const isAmbiguous = cationKeys.length === 0 || salts.nutrients.includes(id);
       return { id, firstToken, lastToken, requiredClass: isAmbiguous ? 'additiveClass' : undefined };
     });
   });
