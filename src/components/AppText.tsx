@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useContext, type ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
 import { defineStyles } from '../theme/defineStyles';
 import type { Tone } from '../theme/palette';
-import { TEXT_VARIANTS, type TextVariant } from '../theme/typography';
+import { TypographyContext, type TextVariant } from '../theme/typography';
 
 export type TextColor = Tone | 'default' | 'secondary' | 'onFill';
 
@@ -20,12 +20,11 @@ export function AppText({
   style,
   ...textProps
 }: Props): ReactElement {
+  const typography = useContext(TypographyContext);
   const colorStyles = useTextColorStyles();
   const headingProps = headingLevel && { role: 'heading' as const, 'aria-level': headingLevel };
-  return <Text {...headingProps} {...textProps} style={[variantStyles[variant], colorStyles[color], style]} />;
+  return <Text {...headingProps} {...textProps} style={[typography[variant], colorStyles[color], style]} />;
 }
-
-const variantStyles = StyleSheet.create(TEXT_VARIANTS);
 
 export const useTextColorStyles = defineStyles((palette) => ({
   default: { color: palette.textPrimary },
