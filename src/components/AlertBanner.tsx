@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../hooks/useLanguage';
 import { listAlertLines } from '../i18n/describeAlert';
 import type { AlertResult } from '../types/allergen';
 import { ALERT_APPEARANCE } from './alertAppearance';
@@ -12,7 +13,13 @@ interface Props {
 
 export function AlertBanner({ result }: Props): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   if (!result) return null;
+  if (result.searchedLanguages?.includes(language) === false) {
+    return (
+      <Banner {...ALERT_APPEARANCE.noData} title={t('alerts.summary.noData')} message={t('alerts.otherLanguageHint')} />
+    );
+  }
   return (
     <Banner {...ALERT_APPEARANCE[result.status]} role={result.matches.length > 0 ? 'alert' : undefined}>
       {listAlertLines(result, t).map(({ status, text }) => (

@@ -48,6 +48,12 @@ test.each([
   expect(checkAlerts(buildProduct({ ingredientsText }), { allergens: [], avoidedTerms: [term] }).status).toBe(expected);
 });
 
+test('a term that is matched only as typed reports the languages in which it was searched', () => {
+  const product = buildProduct({ language: 'fr', ingredientsText: 'Sucre, framboises' });
+  expect(checkAlerts(product, { allergens: [], avoidedTerms: ['Himbeere'] }).searchedLanguages).toEqual(['fr']);
+  expect(checkAlerts(product, { allergens: [], avoidedTerms: ['Palmöl'] }).searchedLanguages).toBeUndefined();
+});
+
 test('an English term is found through the ingredient tags of a label in another language', () => {
   const product = buildProduct({
     language: 'fr',

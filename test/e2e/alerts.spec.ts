@@ -9,6 +9,7 @@ const CASES = [
   { barcode: '5901234123457', text: 'Sugar, peanuts. May contain other tree nuts.', expected: 'May contain: Nuts' },
   { barcode: '036000291452', text: 'Butternut squash, coconut, nutmeg, salt', expected: 'Your alerts: None listed' },
   { barcode: '96385074', text: undefined, expected: 'Your alerts: No data' },
+  { barcode: '73513537', text: 'Sucre, framboises', lang: 'fr', expected: 'This label is in another language.*' },
 ];
 
 test('selected allergens and terms give the four results, offline too, and leave the score alone', async ({
@@ -22,13 +23,13 @@ test('selected allergens and terms give the four results, offline too, and leave
   await getButton(page, 'Nuts').click();
   await getButton(page, 'Add').click();
   await expect(page.getByRole('alert')).toHaveText('Type a word or an E-number.');
-  await page.getByRole('textbox', { name: 'Ingredient or E-number' }).fill(' palm oil, E621 ');
+  await page.getByRole('textbox', { name: 'Ingredient or E-number' }).fill(' palm oil, E621; raspberry ');
   await getButton(page, 'Add').click();
   await expect(getButton(page, 'Remove E621')).toBeVisible();
   await checkScreen(page, 'alert-settings');
 
-  for (const [index, { barcode, text, expected }] of CASES.entries()) {
-    productApi.addProduct(barcode, { product_name: `Spread ${index}`, ingredients_text: text, nutriments });
+  for (const [index, { barcode, text, lang, expected }] of CASES.entries()) {
+    productApi.addProduct(barcode, { product_name: `Spread ${index}`, ingredients_text: text, lang, nutriments });
     await enterBarcode(page, barcode);
     await expect(page.getByRole('img', { name: /^Score 100/ })).toBeVisible();
     await expect(getVisibleText(page, new RegExp(`^${expected}$`))).toBeInViewport();

@@ -2,16 +2,24 @@ import type { AlertMatch, AlertResult } from '../../types/allergen';
 import type { Product } from '../../types/product';
 import type { Settings } from '../../types/settings';
 import { memoizeByReference } from '../../utils/memoizeByReference';
-import { createAvoidedTermFinder } from './createAvoidedTermFinder';
-import { detectAllergens } from './detectAllergens';
+import { createAvoidedTermFinder, isTranslatedTerm } from './createAvoidedTermFinder';
+import { detectAllergens, hasCompleteIngredientTags } from './detectAllergens';
 
 type AlertSelection = Pick<Settings, 'allergens' | 'avoidedTerms'>;
 
 const NO_DATA_RESULT: AlertResult = { status: 'noData', matches: [] };
 
+/** `undefined` when a list declares no language, as a typed one does. */
+function listSearchedLanguages(product: Product): string[] | undefined {
+  if (product.userLabel?.ingredientsText || !product.language) return undefined;
+  const tagLanguages = hasCompleteIngredientTags(product) ? ['en'] : [];
+  return [product.language, ...Object.keys(product.ingredientsTranslations ?? {}), ...tagLanguages];
+}
+
 function createAlertCheck({ allergens, avoidedTerms }: AlertSelection): (product: Product) => AlertResult {
   const findAvoidedTerms = createAvoidedTermFinder(avoidedTerms);
-  return memoizeByReference((product: Product) => {
+  const hasLiteralTerm = !avoidedTerms.every(isTranslatedTerm);
+  return memoizeByReference((product: Product): AlertResult => {
     const report = detectAllergens(product);
     const presenceByTerm = findAvoidedTerms(product);
     const matches = (['contains', 'mayContain'] as const).flatMap((status): AlertMatch[] => [
@@ -22,7 +30,13 @@ function createAlertCheck({ allergens, avoidedTerms }: AlertSelection): (product
         .filter((term) => presenceByTerm.get(term) === status)
         .map((term): AlertMatch => ({ subject: { kind: 'avoidedTerm', term }, status })),
     ]);
-    return { status: matches[0]?.status ?? (report.hasData ? 'noneListed' : 'noData'), matches };
+    if (matches[0]) return { status: matches[0].status, matches };
+    if (!report.hasData) return NO_DATA_RESULT;
+    return {
+      status: 'noneListed',
+      matches,
+      searchedLanguages: hasLiteralTerm ? listSearchedLanguages(product) : undefined,
+    };
   });
 }
 

@@ -63,6 +63,12 @@ function resolveTerm(term: string): AvoidedTerm {
   return { term, additiveTag, broaderAllergen: isAllergenic(match.concept) ? match.concept : undefined };
 }
 
+/** Whether the rule table knows `term`, so that it is found in every label language. */
+export function isTranslatedTerm(term: string): boolean {
+  const { concept, additiveTag, broaderAllergen } = resolveTerm(term);
+  return (concept ?? additiveTag ?? broaderAllergen) !== undefined;
+}
+
 function getConceptPresence(product: Product, concept: string): Presence | undefined {
   const { presenceByConcept, namedConcepts } = findIngredients(product);
   const parents = getParents(concept);

@@ -9,19 +9,18 @@ import { ingredientMatcher } from './ingredientVocabulary';
 
 const READABLE_LANGUAGES = new Set<string | undefined>([...LABEL_LANGUAGES, undefined]);
 
+/** The database prefixes an ingredient that it does not recognise with the record's language, so English tells nothing. */
+export function hasCompleteIngredientTags({ ingredientTags, language = 'en' }: Product): boolean {
+  return language !== 'en' && ingredientTags.length > 0 && ingredientTags.every((tag) => tag.startsWith('en:'));
+}
+
 /** Stricter than the score's test, because a single unread ingredient can be the allergen. */
 function hasCheckableList(product: Product): boolean {
-  const { ingredientTags, isIngredientsTruncated, language, userLabel } = product;
-  if (isIngredientsTruncated && !userLabel?.ingredientsText) return false;
+  if (product.isIngredientsTruncated && !product.userLabel?.ingredientsText) return false;
   const texts = getLabelTexts(product).filter((source) => READABLE_LANGUAGES.has(source.language));
   if (assessIngredientList(product, texts, (source) => ingredientMatcher.findMatches(source).length) === 'readable')
     return true;
-  // The database prefixes an ingredient that it does not recognise with the record's language.
-  return (
-    !READABLE_LANGUAGES.has(language) &&
-    ingredientTags.length > 0 &&
-    ingredientTags.every((tag) => tag.startsWith('en:'))
-  );
+  return hasCompleteIngredientTags(product);
 }
 
 export const detectAllergens = memoizeByReference((product: Product): AllergenReport => {
