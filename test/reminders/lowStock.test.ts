@@ -12,7 +12,7 @@ test('acceptance check 8: Low-stock alert fires once', async () => {
 
   await app.dispatchAction(consumePack(getGroupKey(item)));
   expect(app.scheduler.getState().delivered).toMatchObject([
-    { title: 'Milk is running low', body: expect.stringContaining('2'), itemId: item.id },
+    { title: 'Running low: Milk', body: 'At home: 2 pieces', itemId: item.id },
   ]);
   await app.dispatchAction(consumePack(getGroupKey(item)));
   expect(app.listDeliveredTitles()).toHaveLength(1);
@@ -35,7 +35,7 @@ test('judges packs with different dates by their total', async () => {
   const item = await app.addItem({ quantity: 2, expiryDate: '2027-05-01', lowStockThreshold: 3 });
   expect(app.listDeliveredTitles()).toEqual([]);
   for (let step = 0; step < 4; step += 1) await app.dispatchAction(consumePack(getGroupKey(item)));
-  expect(app.listDeliveredTitles()).toEqual(['Milk is running low']);
+  expect(app.listDeliveredTitles()).toEqual(['Running low: Milk']);
 });
 
 test('sends nothing while alerts are off, and one summary when they are switched on', async () => {
@@ -66,5 +66,5 @@ test('an alert that the system rejects is sent on the retry', async () => {
   jest.spyOn(app.scheduler, 'presentNotification').mockRejectedValueOnce(new Error('Injected failure'));
   await app.addItem({ lowStockThreshold: 1 });
   await jest.advanceTimersByTimeAsync(100_000);
-  expect(app.listDeliveredTitles()).toEqual(['Milk is running low']);
+  expect(app.listDeliveredTitles()).toEqual(['Running low: Milk']);
 });

@@ -23,7 +23,7 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const triggerTime = new Date('2027-03-15T09:00').getTime();
-const TEXT = { title: 'Milk expires today', body: 'Expiry date: 15 Mar 2027' };
+const TEXT = { title: 'Expires today: Milk', body: 'Expiry date: 15 Mar 2027' };
 const REMINDER = { id: 'reminder-1', ...TEXT, itemId: 'item-1', triggerTime };
 const REQUEST = {
   identifier: 'reminder-1',

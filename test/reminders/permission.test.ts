@@ -27,7 +27,7 @@ test('schedules nothing while the permission is denied, and everything once it i
   app.scheduler.setPermission('granted');
   await app.enterForeground();
   expect(app.listScheduledTimes()).toHaveLength(4);
-  expect(app.listDeliveredTitles()).toEqual(['Eggs is running low']);
+  expect(app.listDeliveredTitles()).toEqual(['Running low: Eggs']);
 });
 
 test('asks on Android 13, which reports denied before the first request, and not again after a refusal', async () => {

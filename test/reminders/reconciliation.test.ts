@@ -26,8 +26,8 @@ test('acceptance check 7: Expiry reminder', async () => {
   const { scheduled } = app.scheduler.getState();
   expect(app.listScheduledTimes()).toEqual(MILK_TIMES);
   expect(scheduled).toMatchObject([
-    { title: 'Milk expires in 3 days', body: 'Expiry date: 15 Mar 2027', itemId: item.id },
-    { title: 'Milk expires today', body: 'Expiry date: 15 Mar 2027', itemId: item.id },
+    { title: 'Expires in 3 days: Milk', body: 'Expiry date: 15 Mar 2027', itemId: item.id },
+    { title: 'Expires today: Milk', body: 'Expiry date: 15 Mar 2027', itemId: item.id },
   ]);
   expect(item.notificationIds).toEqual(scheduled.map(({ id }) => id));
 });
@@ -41,7 +41,7 @@ test('editing an item replaces its notifications', async () => {
     reminderLeadDays: 1,
   });
   expect(app.listScheduledTimes()).toEqual(['2028-12-31 09:00', '2029-01-01 09:00']);
-  expect(app.listScheduledTitles()).toEqual(['Kettle: warranty ends in 1 day', 'Kettle: warranty ends today']);
+  expect(app.listScheduledTitles()).toEqual(['Warranty ends in 1 day: Kettle', 'Warranty ends today: Kettle']);
 });
 
 test.each([
@@ -59,18 +59,18 @@ test('a name appears literally in the notification', async () => {
   const app = await startApp();
   const name = "<b>M&M's</b> $& $t(common.save) {{date}}";
   await app.addItem({ name, expiryDate: '2027-03-15' });
-  expect(app.listScheduledTitles()).toEqual([`${name} expires in 3 days`, `${name} expires today`]);
+  expect(app.listScheduledTitles()).toEqual([`Expires in 3 days: ${name}`, `Expires today: ${name}`]);
 });
 
 test('the text follows a product name that arrives later, and the language', async () => {
   const app = await startApp();
   const product = buildProduct({ nameTranslations: { de: 'Milchreis' } });
   await app.dispatchAction(addPack({ barcode: product.barcode, expiryDate: '2027-03-11' }));
-  expect(app.listScheduledTitles()).toEqual([`${product.barcode} expires today`]);
+  expect(app.listScheduledTitles()).toEqual([`Expires today: ${product.barcode}`]);
 
   app.services.productSource.addProduct(product);
   await app.dispatchAction(saveScan(product.barcode, { isOnScreen: true }));
-  expect(app.listScheduledTitles()).toEqual(['Rice pudding expires today']);
+  expect(app.listScheduledTitles()).toEqual(['Expires today: Rice pudding']);
 
   await app.dispatchAction(settingsChanged({ language: 'de' }));
   expect(app.scheduler.getState().scheduled).toMatchObject([
@@ -87,8 +87,8 @@ test('a merged notification lists its items, warranties first, and has no itemId
   const { title, body, itemId } = app.scheduler.getState().scheduled[1];
   expect([title, itemId]).toEqual(['41 reminders today', undefined]);
   expect(body.split('\n')).toEqual([
-    'Kettle: warranty ends today',
-    ...foods.slice(0, 6).map(({ name }) => `${name} expires today`),
+    'Warranty ends today: Kettle',
+    ...foods.slice(0, 6).map(({ name }) => `Expires today: ${name}`),
     '34 more in Inventory',
   ]);
 });
@@ -105,7 +105,7 @@ test('foregrounding refills the schedule until every reminder of 100 items is de
     await app.enterForeground();
   }
   expect(app.listDeliveredTitles().sort()).toEqual(
-    inventory.flatMap(({ name }) => [`${name} expires in 3 days`, `${name} expires today`]).sort(),
+    inventory.flatMap(({ name }) => [`Expires in 3 days: ${name}`, `Expires today: ${name}`]).sort(),
   );
 });
 
@@ -126,8 +126,8 @@ test("today's reminder is delivered, not cancelled, when the system has delayed 
   jest.setSystemTime(new Date('2027-03-12T09:05'));
   await app.enterForeground();
   await app.enterForeground();
-  expect(app.listDeliveredTitles()).toEqual(['Milk expires in 3 days']);
-  expect(app.listScheduledTitles()).toEqual(['Milk expires today']);
+  expect(app.listDeliveredTitles()).toEqual(['Expires in 3 days: Milk']);
+  expect(app.listScheduledTitles()).toEqual(['Expires today: Milk']);
 });
 
 test('a launch sets every alarm again, and a foreground sets none', async () => {
@@ -179,7 +179,7 @@ test('requests during a pass wait for it and share the next pass', async () => {
 
   await jest.advanceTimersByTimeAsync(5000);
   expect(listSpy).toHaveBeenCalledTimes(2);
-  expect(app.listScheduledTitles()).toEqual(['Kefir expires in 3 days', 'Kefir expires today']);
+  expect(app.listScheduledTitles()).toEqual(['Expires in 3 days: Kefir', 'Expires today: Kefir']);
 });
 
 test.each(['configureChannel', 'getPermission', 'listScheduled', 'cancelNotification', 'scheduleNotification'])(

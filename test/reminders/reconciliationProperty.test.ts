@@ -94,7 +94,7 @@ function advanceLowStockModel(app, announcedNames: Set<string>) {
 }
 
 function listAlertedNames(app) {
-  const alerts = app.scheduler.getState().delivered.filter(({ title }) => title.includes('running low'));
+  const alerts = app.scheduler.getState().delivered.filter(({ title }) => /running low/i.test(title));
   return alerts.flatMap(({ title, body }) => NAMES.filter((name) => `${title} ${body}`.includes(name)));
 }
 

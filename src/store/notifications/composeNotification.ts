@@ -1,5 +1,6 @@
 import { getLanguage, i18n } from '../../i18n';
 import { getFormatters } from '../../i18n/formatters';
+import { describeQuantity } from '../../i18n/inventoryText';
 import type { PlannedNotification, Reminder } from '../../reminders/planReminders';
 import type { InventoryItem } from '../../types/inventoryItem';
 import type { LocalNotification, ScheduledNotification } from '../../types/notificationScheduler';
@@ -72,6 +73,6 @@ export function composeLowStockAlert(state: RootState, groups: InventoryGroup[])
     id,
     itemId,
     title: i18n.t('reminders.lowStock.title', { name: selectName(state, group) }),
-    body: i18n.t('reminders.lowStock.body', { quantity: getFormatters(getLanguage()).formatNumber(group.total) }),
+    body: i18n.t('reminders.lowStock.body', { quantity: describeQuantity(group.total, group.unit, i18n.t) }),
   };
 }
