@@ -28,12 +28,12 @@ function createTypography(titleFont: keyof typeof FONT_ASSETS): Typography {
   });
 }
 
-const DEFAULT_TYPOGRAPHY = createTypography('Fredoka_600SemiBold');
-const EXTENDED_LATIN_TYPOGRAPHY = createTypography('Nunito_800ExtraBold');
+export const TEXT_VARIANTS = createTypography('Fredoka_600SemiBold');
+const EXTENDED_LATIN_TEXT_VARIANTS = createTypography('Nunito_800ExtraBold');
 
 /** Fredoka lacks ą, ć, ę, ń, ś, ź, ż, ğ, ş and İ, which would fall back to a thin system font inside a word. */
 export function getTypography(language: InterfaceLanguage): Typography {
-  return language === 'pl' || language === 'tr' ? EXTENDED_LATIN_TYPOGRAPHY : DEFAULT_TYPOGRAPHY;
+  return language === 'pl' || language === 'tr' ? EXTENDED_LATIN_TEXT_VARIANTS : TEXT_VARIANTS;
 }
 
-export const TypographyContext = createContext(DEFAULT_TYPOGRAPHY);
+export const TypographyContext = createContext(TEXT_VARIANTS);
