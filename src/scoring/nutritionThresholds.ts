@@ -1,7 +1,7 @@
 import type { NutrimentKey, NutritionBasis, Product } from '../types/product';
 import { SCORE_RULES } from './scoreRules';
 
-export interface NutritionThreshold {
+interface NutritionThreshold {
   /** Per 100 g or 100 ml, in grams or kcal. */
   threshold: number;
   isInclusive: boolean;

@@ -11,7 +11,7 @@ import { detectNotes } from './detectNotes';
 import { hasKeyword } from './hasKeyword';
 
 /** What is known about a product, whatever the profile. */
-export interface ProductAnalysis {
+interface ProductAnalysis {
   /** Whether there are ingredients or nutriments to score. */
   hasData: boolean;
   missingData: MissingData[];

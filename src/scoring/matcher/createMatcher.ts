@@ -17,7 +17,7 @@ export interface ConceptVocabulary {
   trailingQualifiers?: TermsByLanguage;
 }
 
-export type Vocabulary<Concept extends string = string> = Readonly<Record<Concept, ConceptVocabulary>>;
+type Vocabulary<Concept extends string = string> = Readonly<Record<Concept, ConceptVocabulary>>;
 
 /** The range covers whole tokens, also where the term is one part of a compound. Token indexes are inclusive. */
 export interface Match<Concept extends string = string> extends TextRange {

@@ -7,7 +7,7 @@ import { Boundary, type Token, type TokenizedText } from './tokenize';
 type Role = keyof typeof grammar;
 type Direction = 1 | -1;
 
-export interface Negations {
+interface Negations {
   /** Token indexes at which a negated phrase starts: "sans [alcool]". */
   starts: Set<number>;
   /** Token indexes at which a negated phrase ends: "palm [oil] free". */

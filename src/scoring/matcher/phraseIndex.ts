@@ -26,7 +26,7 @@ interface PhraseNode<Value> {
   phrases?: Phrase<Value>[];
 }
 
-export interface PhraseGroup<Value> {
+interface PhraseGroup<Value> {
   value: Value;
   terms: TermsByLanguage | undefined;
   /** Whether a phrase may continue after a line break, which can also separate two ingredients. */

@@ -1,7 +1,7 @@
 import { memoizeByString } from './memoizeByString';
 
 /** `from` and `to` delimit the pattern's literal part inside the word. */
-export interface WordHit {
+interface WordHit {
   pattern: string;
   from: number;
   to: number;
