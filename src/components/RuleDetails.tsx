@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../hooks/useLanguage';
-import { formatPoints } from '../i18n/formatPoints';
 import { getScoringText } from '../i18n/scoringText';
 import { getRuleTone } from '../theme/ruleTone';
 import type { RuleReference } from '../types/score';
 import { AppText } from './AppText';
+import { PointsText } from './PointsText';
 import { SourceNote } from './SourceNote';
 import { Tag } from './Tag';
 import { WrapRow } from './WrapRow';
@@ -30,9 +30,7 @@ export function RuleDetails({ rule, points }: Props): ReactElement {
           </AppText>
           {rule.profile && <Tag tone="primary" label={t(`product.profileTag.${rule.profile}`)} />}
         </WrapRow>
-        <AppText variant="title" color={getRuleTone({ rule, points })}>
-          {formatPoints(points)}
-        </AppText>
+        <PointsText variant="title" color={getRuleTone({ rule, points })} points={points} />
       </View>
       <AppText>{reason}</AppText>
       <SourceNote source={source} />

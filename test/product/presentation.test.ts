@@ -1,6 +1,10 @@
+import { i18n } from '../../src/i18n';
 import { formatNutriment } from '../../src/i18n/formatNutriment';
 import { findHighestScoring, findLowestAmount } from '../../src/screens/comparison/rankProducts';
 import { layOutWaterfall } from '../../src/screens/explanation/layOutWaterfall';
+import { listMainFindings } from '../../src/screens/product/listMainFindings';
+import { computeScore } from '../../src/scoring/computeScore';
+import type { Product } from '../../src/types/product';
 import type { ScoreFactor } from '../../src/types/score';
 import { DEFAULT_SETTINGS } from '../../src/types/settings';
 import { productNameSchema } from '../../src/utils/productName';
@@ -32,6 +36,13 @@ test('the waterfall omits notes and keeps a running total below zero on its axis
     [-25, 0],
   ]);
   expect([-25, 0, 100].map(toPercent)).toEqual([0, 20, 100]);
+});
+
+test('the main findings put the profile first, add large deductions and omit clamping', () => {
+  const listLabels = (product: Product) =>
+    listMainFindings(computeScore(product, 'child'), i18n.t, 'en').map(({ label }) => label);
+  expect(listLabels({ ...sweet, ingredientsText: 'Sugar, caffeine' })).toEqual(['Caffeine', 'High in sugars']);
+  expect(listLabels(buildProduct({ nutriments: { ...plain.nutriments, fibre: 10 } }))).toEqual([]);
 });
 
 test('a small amount is not displayed as zero', () => {

@@ -7,13 +7,11 @@ import { Card } from '../../components/Card';
 import { ScoreBadge } from '../../components/ScoreBadge';
 import { useLanguage } from '../../hooks/useLanguage';
 import { listAlertLines } from '../../i18n/describeAlert';
-import { getScoringText } from '../../i18n/scoringText';
 import { checkAlerts } from '../../scoring/allergens/checkAlerts';
 import { computeScore } from '../../scoring/computeScore';
-import { getRuleTone } from '../../theme/ruleTone';
 import type { Product } from '../../types/product';
 import type { Settings } from '../../types/settings';
-import { listMainDeductions } from '../../utils/listMainDeductions';
+import { listMainFindings } from '../product/listMainFindings';
 import { ProfileChip } from '../product/ProfileChip';
 import { ComparisonRow } from './ComparisonRow';
 import { findHighestScoring } from './rankProducts';
@@ -41,9 +39,9 @@ export function ScoreComparison({ products, settings }: Props): ReactElement {
   function listFindings(product: Product): CellLine[] {
     const result = computeScore(product, settings.profile);
     if (result.score === null) return [{ text: t('alerts.status.noData'), color: 'secondary' }];
-    const lines = [...result.findings, ...listMainDeductions(result)].map((factor): CellLine => ({
-      text: getScoringText(factor.rule, language).label,
-      color: getRuleTone(factor),
+    const lines = listMainFindings(result, t, language).map(({ label, tone }): CellLine => ({
+      text: label,
+      color: tone,
     }));
     if (result.isPartial) {
       const fields = result.missingData.map((field) => t(`product.score.missingFields.${field}`)).join(', ');

@@ -57,10 +57,10 @@ export function TextComparisonRow({ label, products, listLines }: Props): ReactE
 }
 
 const useStyles = defineStyles((palette) => ({
-  section: { gap: 6 },
+  section: { gap: 6, marginBottom: 6 },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   rule: { flex: 1, height: 1, backgroundColor: palette.border },
   label: { flexShrink: 1, textAlign: 'center' },
-  lines: { alignSelf: 'stretch', gap: 4 },
+  lines: { alignSelf: 'stretch', gap: 6 },
   line: { textAlign: 'center' },
 }));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Divider';
-import { formatPoints } from '../../i18n/formatPoints';
+import { PointsText } from '../../components/PointsText';
 import { BASE_SCORE } from '../../scoring/scoreRules';
 import { defineStyles } from '../../theme/defineStyles';
 import { RADII } from '../../theme/metrics';
@@ -26,7 +26,7 @@ export function ScoreTotals({ summary, score }: Props): ReactElement {
       </View>
       <View accessible style={styles.row}>
         <AppText style={styles.label}>{t('product.explanation.factorTotal')}</AppText>
-        <AppText variant="heading">{formatPoints(score - BASE_SCORE)}</AppText>
+        <PointsText variant="heading" points={score - BASE_SCORE} />
       </View>
       <Divider />
       <View accessible style={styles.row}>

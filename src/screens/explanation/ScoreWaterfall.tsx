@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { POINTS_LETTER_SPACING } from '../../components/PointsText';
 import { WrapRow } from '../../components/WrapRow';
 import { useLanguage } from '../../hooks/useLanguage';
 import { formatPoints } from '../../i18n/formatPoints';
 import { getScoringText } from '../../i18n/scoringText';
 import { BASE_SCORE, SCORE_RULES } from '../../scoring/scoreRules';
 import { defineStyles } from '../../theme/defineStyles';
-import { RADII } from '../../theme/metrics';
 import type { Tone } from '../../theme/palette';
 import { usePalette } from '../../theme/PaletteContext';
 import { getRuleTone } from '../../theme/ruleTone';
@@ -110,7 +110,7 @@ const useStyles = defineStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 26 },
   label: { width: '42%' },
   track: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
-  bar: { position: 'absolute', minWidth: 2, height: 16, borderRadius: RADII.image / 3 },
+  bar: { position: 'absolute', minWidth: 2, height: 16, borderRadius: 4 },
   connector: {
     position: 'absolute',
     top: '50%',
@@ -119,6 +119,6 @@ const useStyles = defineStyles((palette) => ({
     marginLeft: -0.5,
     backgroundColor: palette.neutral.outline,
   },
-  value: { width: 32, textAlign: 'right' },
+  value: { width: 36, textAlign: 'right', letterSpacing: POINTS_LETTER_SPACING },
   legend: { justifyContent: 'center', columnGap: 14 },
 }));

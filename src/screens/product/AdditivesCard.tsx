@@ -1,15 +1,16 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
+import { PointsText } from '../../components/PointsText';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
 import { useLanguage } from '../../hooks/useLanguage';
 import { getAdditiveText } from '../../i18n/additiveText';
-import { formatPoints } from '../../i18n/formatPoints';
 import { computeScore } from '../../scoring/computeScore';
 import { listAdditives } from '../../scoring/listAdditives';
 import { getPointsTone } from '../../theme/ruleTone';
@@ -23,6 +24,8 @@ interface Props {
   profile: Profile;
   onSelect: (ingredient: ScoredIngredient) => void;
 }
+
+const COLLAPSED_ROW_COUNT = 6;
 
 /** Each additive of `product` with the sum of its factors, the largest deduction first. */
 function listScoredAdditives(product: Product, profile: Profile): ScoredIngredient[] {
@@ -45,7 +48,11 @@ function listScoredAdditives(product: Product, profile: Profile): ScoredIngredie
 export function AdditivesCard({ product, profile, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const [isExpanded, setIsExpanded] = useState(false);
   const additives = listScoredAdditives(product, profile);
+  const visibleAdditives = additives.filter(
+    ({ points }, index) => isExpanded || points < 0 || index < COLLAPSED_ROW_COUNT,
+  );
 
   if (additives.length === 0) {
     const { score, missingData } = computeScore(product, profile);
@@ -61,7 +68,7 @@ export function AdditivesCard({ product, profile, onSelect }: Props): ReactEleme
   return (
     <Card title={t('product.additives.title')} accessory={<Tag label={String(additives.length)} />} style={styles.card}>
       <View>
-        {additives.map((additive) => {
+        {visibleAdditives.map((additive) => {
           const text = getAdditiveText(additive.rule.key, getProductType(product), language);
           return (
             <Fragment key={additive.rule.key}>
@@ -76,13 +83,22 @@ export function AdditivesCard({ product, profile, onSelect }: Props): ReactEleme
                   )}
                 </View>
                 {additive.points < 0 && (
-                  <Tag tone={getPointsTone(additive.points)} label={formatPoints(additive.points)} />
+                  <PointsText variant="heading" color={getPointsTone(additive.points)} points={additive.points} />
                 )}
                 <Icon name="chevron-forward" size={18} color="secondary" />
               </Touchable>
             </Fragment>
           );
         })}
+        {visibleAdditives.length < additives.length && (
+          <Button
+            isCompact
+            variant="text"
+            icon="chevron-down"
+            label={t('product.additives.showAll')}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
       </View>
     </Card>
   );

@@ -25,11 +25,16 @@ export function IdentityCard({ product }: Props): ReactElement {
     <Card style={styles.card}>
       <ProductImage url={product.imageUrl ?? product.thumbnailUrl} type={type} size={80} />
       <View style={styles.text}>
-        <AppText variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} headingLevel={2} style={styles.line}>
+        <AppText
+          variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          headingLevel={2}
+          numberOfLines={4}
+          style={styles.line}
+        >
           {name}
         </AppText>
         {product.brand !== undefined && (
-          <AppText variant="caption" color="secondary" numberOfLines={2} style={styles.line}>
+          <AppText variant="caption" color="secondary" numberOfLines={1} style={styles.line}>
             {product.brand}
           </AppText>
         )}

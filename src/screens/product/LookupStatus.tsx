@@ -6,31 +6,37 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
+import { useShowSnackbar } from '../../components/SnackbarHost';
 import { WrapRow } from '../../components/WrapRow';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { retryLookup } from '../../store/lookup/retryLookup';
 import { usePalette } from '../../theme/PaletteContext';
 import type { LookupNotice } from './describeLookup';
 
 interface Props {
+  barcode: string;
   notice: LookupNotice;
   /** A banner instead of a card, for a product that the user has already named or described. */
   isCompact: boolean;
-  onRetry: () => void;
 }
 
 const ICON_SIZE = 64;
 
-export function LookupStatus({ notice, isCompact, onRetry }: Props): ReactElement {
+export function LookupStatus({ barcode, notice, isCompact }: Props): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showSnackbar = useShowSnackbar();
   const palette = usePalette();
   const { kind, tone, icon, title, message } = notice;
+
+  function requestRetry(): void {
+    // Without a connection the lookup fails at once, and nothing else on the screen would change.
+    showSnackbar({ message: t('product.lookup.retrying') });
+    void dispatch(retryLookup(barcode));
+  }
+
   const retryButton = kind === 'failed' && (
-    <Button
-      variant={isCompact ? 'secondary' : 'primary'}
-      isCompact={isCompact}
-      icon="refresh"
-      label={t('common.retry')}
-      onPress={onRetry}
-    />
+    <Button variant="secondary" isCompact={isCompact} icon="refresh" label={t('common.retry')} onPress={requestRetry} />
   );
 
   if (isCompact) {

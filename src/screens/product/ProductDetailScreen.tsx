@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AlertBanner } from '../../components/AlertBanner';
@@ -9,7 +9,7 @@ import { useProduct } from '../../hooks/useProduct';
 import type { TabScreenProps } from '../../navigation/routes';
 import { checkAlerts } from '../../scoring/allergens/checkAlerts';
 import { computeScore } from '../../scoring/computeScore';
-import { retryLookup } from '../../store/lookup/retryLookup';
+import { resumePendingLookup } from '../../store/lookup/resumePendingLookup';
 import { BarcodeChip } from './BarcodeChip';
 import { describeLookup } from './describeLookup';
 import { EditProductSheet } from './EditProductSheet';
@@ -38,6 +38,10 @@ export function ProductDetailScreen({ navigation, route }: TabScreenProps<'Produ
   // The cards below the score render in a second, interruptible pass.
   const deferredProduct = useDeferredValue(isLoading ? null : product, null);
 
+  useEffect(() => {
+    if (!isNewScan) void dispatch(resumePendingLookup(barcode));
+  }, [barcode, dispatch, isNewScan]);
+
   const openLabelForm = useCallback(() => navigation.navigate('TypedLabel', { barcode }), [navigation, barcode]);
   const openItemForm = useCallback(
     () => navigation.navigate('InventoryItem', { barcode, expiryDate }),
@@ -53,7 +57,7 @@ export function ProductDetailScreen({ navigation, route }: TabScreenProps<'Produ
     <Button
       isCompact
       variant="secondary"
-      icon="pencil"
+      icon="create-outline"
       label={t('product.edit.action')}
       onPress={() => setIsEditing(true)}
     />
@@ -66,13 +70,7 @@ export function ProductDetailScreen({ navigation, route }: TabScreenProps<'Produ
         {isNewScan && <ScanAnnouncer product={product} result={result} alert={alert} notice={notice} />}
       </View>
       {hasDetails && <IdentityCard product={product} />}
-      {notice && (
-        <LookupStatus
-          notice={notice}
-          isCompact={Boolean(hasDetails)}
-          onRetry={() => void dispatch(retryLookup(barcode))}
-        />
-      )}
+      {notice && <LookupStatus notice={notice} isCompact={Boolean(hasDetails)} barcode={barcode} />}
       {product && !isLoading && (
         <>
           <InStoreNotice product={product} />
@@ -80,6 +78,7 @@ export function ProductDetailScreen({ navigation, route }: TabScreenProps<'Produ
           <AlertBanner result={alert} />
           {hasDetails ? (
             <ScoreCard
+              product={product}
               result={result}
               onExplain={() => navigation.navigate('Explanation', { barcode })}
               onTypeLabel={openLabelForm}

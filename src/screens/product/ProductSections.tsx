@@ -1,5 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AllergenCard } from '../../components/AllergenCard';
+import { Button } from '../../components/Button';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { Product } from '../../types/product';
 import { getProductType } from '../../utils/productFields';
@@ -29,6 +31,7 @@ export const ProductSections = memo(function ProductSections({
   onOpenProduct,
   onCompare,
 }: Props): ReactElement {
+  const { t } = useTranslation();
   const profile = useAppSelector((state) => state.settings.profile);
   const selectedAllergens = useAppSelector((state) => state.settings.allergens);
   const [selection, setSelection] = useState<ScoredIngredient>();
@@ -41,7 +44,17 @@ export const ProductSections = memo(function ProductSections({
           <IngredientsCard product={product} profile={profile} onSelect={setSelection} />
           <AdditivesCard product={product} profile={profile} onSelect={setSelection} />
           {getProductType(product) === 'food' && <NutritionCard product={product} />}
-          {product.userLabel && <OwnEntryCard barcode={product.barcode} onChange={onTypeLabel} />}
+          {product.userLabel ? (
+            <OwnEntryCard barcode={product.barcode} onChange={onTypeLabel} />
+          ) : (
+            <Button
+              isCompact
+              variant="text"
+              icon="create-outline"
+              label={t('product.label.correct')}
+              onPress={onTypeLabel}
+            />
+          )}
           <DatabaseRatingsCard product={product} />
           <SuggestionsCard product={product} onOpenProduct={onOpenProduct} onCompare={onCompare} />
         </>

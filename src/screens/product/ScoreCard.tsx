@@ -9,42 +9,46 @@ import { ScoreHeadline } from '../../components/ScoreHeadline';
 import { Tag } from '../../components/Tag';
 import { WrapRow } from '../../components/WrapRow';
 import { useLanguage } from '../../hooks/useLanguage';
-import { getScoringText } from '../../i18n/scoringText';
-import { getRuleTone } from '../../theme/ruleTone';
+import type { Product } from '../../types/product';
 import type { ScoreResult } from '../../types/score';
-import { listMainDeductions } from '../../utils/listMainDeductions';
+import { listMainFindings } from './listMainFindings';
 import { ProfileChip } from './ProfileChip';
 
 interface Props {
+  product: Product;
   result: ScoreResult;
   onExplain: () => void;
   onTypeLabel: () => void;
 }
 
-export function ScoreCard({ result, onExplain, onTypeLabel }: Props): ReactElement {
+export function ScoreCard({
+  product: { nutriScoreGrade, novaGroup },
+  result,
+  onExplain,
+  onTypeLabel,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const hasScore = result.score !== null;
-  const deductionLabels = listMainDeductions(result).map(({ rule }) => getScoringText(rule, language).label);
+  const findings = listMainFindings(result, t, language);
+  const ratings = [
+    nutriScoreGrade && t('product.ratings.nutriScore', { grade: nutriScoreGrade.toUpperCase() }),
+    novaGroup && t('product.ratings.nova', { group: novaGroup }),
+  ].filter(Boolean);
   return (
     <Card>
       <ScoreHeadline summary={result}>
-        {deductionLabels.length > 0 && (
+        {ratings.length > 0 && (
           <AppText variant="caption" color="secondary">
-            {deductionLabels.join(' · ')}
+            {t('product.ratings.summary', { ratings: ratings.join(' · ') })}
           </AppText>
         )}
         <ProfileChip />
       </ScoreHeadline>
-      {result.findings.length > 0 && (
+      {findings.length > 0 && (
         <WrapRow>
-          {result.findings.map((finding) => (
-            <Tag
-              key={finding.id}
-              tone={getRuleTone(finding)}
-              icon={finding.rule.kind === 'note' ? 'information-circle' : 'alert-circle'}
-              label={getScoringText(finding.rule, language).label}
-            />
+          {findings.map(({ id, ...tagProps }) => (
+            <Tag key={id} {...tagProps} />
           ))}
         </WrapRow>
       )}

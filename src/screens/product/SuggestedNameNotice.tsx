@@ -18,10 +18,11 @@ export function SuggestedNameNotice({ product: { barcode, userType } }: Props): 
   const name = useAppSelector((state) => selectSuggestedName(state, barcode));
   if (name === undefined) return null;
   return (
-    <Banner tone="primary" icon="scale-outline" message={t('product.suggestedName.message')}>
+    <Banner tone="neutral" icon="scale-outline" message={t('product.suggestedName.message')}>
       <WrapRow>
         <Button
           isCompact
+          variant="success"
           label={t('product.suggestedName.use', { name })}
           onPress={() => void dispatch(editProduct({ barcode, name, type: userType }))}
         />
