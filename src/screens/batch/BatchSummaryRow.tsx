@@ -1,17 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
-import { IconButton } from '../../components/IconButton';
 import { useShowSnackbar } from '../../components/SnackbarHost';
-import { Touchable } from '../../components/Touchable';
 import { WrapRow } from '../../components/WrapRow';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { getBatchOutcome, selectBatchEntry, type BatchRow } from '../../store/batch/batchSelectors';
 import { setBatchExpiry, undoBatchEntry } from '../../store/batch/batchThunks';
 import type { CalendarDate } from '../../types/fields';
-import { BatchPanel } from './BatchPanel';
-import { BatchProductHeader } from './BatchProductHeader';
+import { BatchProductCard } from './BatchProductCard';
 import { ExpiryChoices } from './ExpiryChoices';
 import { SuggestedNameChip } from './SuggestedNameChip';
 import { useBatchProduct } from './useBatchProduct';
@@ -36,7 +32,7 @@ export function BatchSummaryRow({
   const lastEntry = useAppSelector((state) => selectBatchEntry(state, entryIds.at(-1)));
   if (!lastEntry) return null;
 
-  const { name, hasWarning } = batchProduct;
+  const { name } = batchProduct;
   const outcome = getBatchOutcome(lastEntry);
   const isNotAtHome = outcome === 'notAtHome';
   const outcomeText = isNotAtHome
@@ -49,18 +45,13 @@ export function BatchSummaryRow({
   }
 
   return (
-    <BatchPanel accessibilityLabel={name} hasWarning={hasWarning}>
-      <View style={styles.header}>
-        <Touchable onPress={() => onOpenProduct(barcode)} style={styles.product}>
-          <BatchProductHeader batchProduct={batchProduct} outcomeText={outcomeText} isNotAtHome={isNotAtHome} />
-        </Touchable>
-        <IconButton
-          icon="arrow-undo-outline"
-          variant="plain"
-          accessibilityLabel={t('scan.summary.undoOne', { name })}
-          onPress={() => undoEntry(lastEntry.id)}
-        />
-      </View>
+    <BatchProductCard
+      batchProduct={batchProduct}
+      outcomeText={outcomeText}
+      hasChange={!isNotAtHome}
+      onOpenProduct={onOpenProduct}
+      onUndo={() => undoEntry(lastEntry.id)}
+    >
       {name === barcode && (
         <WrapRow>
           <SuggestedNameChip barcode={barcode} />
@@ -75,11 +66,6 @@ export function BatchSummaryRow({
           onChange={(expiryDate) => dispatch(setBatchExpiry(entryIds, expiryDate))}
         />
       )}
-    </BatchPanel>
+    </BatchProductCard>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -8 },
-  product: { flex: 1 },
-});

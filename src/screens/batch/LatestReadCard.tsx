@@ -2,17 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Chip } from '../../components/Chip';
-import { Touchable } from '../../components/Touchable';
-import { WrapRow } from '../../components/WrapRow';
+import { Card } from '../../components/Card';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { getBatchOutcome, selectBatchEntry } from '../../store/batch/batchSelectors';
 import { undoBatchEntry } from '../../store/batch/batchThunks';
 import { selectQuantityAtHome } from '../../store/inventory/inventorySelectors';
 import type { BatchEntry } from '../../types/batchEntry';
-import { BatchPanel } from './BatchPanel';
-import { BatchProductHeader } from './BatchProductHeader';
+import { BatchProductCard } from './BatchProductCard';
 import { SuggestedNameChip } from './SuggestedNameChip';
 import { useBatchProduct } from './useBatchProduct';
 
@@ -30,45 +27,32 @@ export function LatestReadCard({ entry, shouldAnnounce, onOpenProduct }: Props):
   const quantity = useAppSelector((state) => selectQuantityAtHome(state, entry.barcode));
   const isUndone = useAppSelector((state) => selectBatchEntry(state, entry.id) === undefined);
 
-  const { barcode, name, description, hasWarning } = batchProduct;
+  const { barcode, name, description } = batchProduct;
   const outcome = getBatchOutcome(entry);
   const outcomeText = t(`scan.batch.outcome.${outcome}`, { quantity });
   const announcement = isUndone ? t('scan.batch.undone', { name }) : [name, description, outcomeText].join('. ');
   useAnnouncement(shouldAnnounce ? announcement : undefined);
 
+  if (isUndone) {
+    return (
+      <Card style={styles.undoneCard}>
+        <AppText variant="label">{announcement}</AppText>
+      </Card>
+    );
+  }
   return (
-    <BatchPanel accessibilityLabel={name} hasWarning={hasWarning && !isUndone}>
-      {isUndone ? (
-        <AppText variant="label" style={styles.undoneText}>
-          {announcement}
-        </AppText>
-      ) : (
-        <>
-          <Touchable onPress={() => onOpenProduct(barcode)}>
-            <BatchProductHeader
-              batchProduct={batchProduct}
-              outcomeText={outcomeText}
-              isNotAtHome={outcome === 'notAtHome'}
-            />
-          </Touchable>
-          {outcome !== 'notAtHome' && (
-            <WrapRow style={styles.actions}>
-              {name === barcode && <SuggestedNameChip barcode={barcode} />}
-              <Chip
-                icon="arrow-undo-outline"
-                label={t('common.undo')}
-                accessibilityLabel={t('scan.batch.undo', { name })}
-                onPress={() => dispatch(undoBatchEntry(entry.id))}
-              />
-            </WrapRow>
-          )}
-        </>
-      )}
-    </BatchPanel>
+    <BatchProductCard
+      batchProduct={batchProduct}
+      outcomeText={outcomeText}
+      hasChange={outcome !== 'notAtHome'}
+      onOpenProduct={onOpenProduct}
+      onUndo={() => dispatch(undoBatchEntry(entry.id))}
+    >
+      {name === barcode && <SuggestedNameChip barcode={barcode} />}
+    </BatchProductCard>
   );
 }
 
 const styles = StyleSheet.create({
-  undoneText: { textAlign: 'center' },
-  actions: { justifyContent: 'flex-end', marginBottom: -4 },
+  undoneCard: { alignSelf: 'center', maxWidth: '100%', paddingVertical: 12 },
 });

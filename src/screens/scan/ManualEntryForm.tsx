@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { parseTypedBarcode } from '../../store/products/productThunks';
 import { TEXT_VARIANTS } from '../../theme/typography';
-import { parseBarcode } from '../../utils/barcode';
 
 interface Props {
   autoFocus?: boolean;
@@ -12,8 +13,15 @@ interface Props {
   onSubmit: (barcode: string) => void;
 }
 
+// A browser's own autofocus scrolls the sheet's container to the field while the sheet is still off screen.
+const AUTO_FOCUS_PROPS = Platform.select<object>({
+  web: { ref: (input: HTMLInputElement | null) => input?.focus({ preventScroll: true }) },
+  default: { autoFocus: true },
+});
+
 export function ManualEntryForm({ autoFocus, onSubmit }: Props): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [text, setText] = useState('');
   const [isInvalid, setIsInvalid] = useState(false);
 
@@ -23,7 +31,7 @@ export function ManualEntryForm({ autoFocus, onSubmit }: Props): ReactElement {
   }
 
   function submitText(): void {
-    const barcode = parseBarcode(text);
+    const barcode = dispatch(parseTypedBarcode(text));
     setIsInvalid(barcode === undefined);
     if (barcode === undefined) return;
     onSubmit(barcode);
@@ -40,7 +48,7 @@ export function ManualEntryForm({ autoFocus, onSubmit }: Props): ReactElement {
         value={text}
         onChangeText={changeText}
         onSubmitEditing={submitText}
-        autoFocus={autoFocus}
+        {...(autoFocus && AUTO_FOCUS_PROPS)}
         autoComplete="off"
         inputMode="numeric"
         style={styles.input}

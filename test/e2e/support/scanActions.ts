@@ -1,0 +1,66 @@
+import type { Page } from '@playwright/test';
+import { getButton, openApp } from './actions';
+
+type ModeName = 'Check' | 'Add to home' | 'Use up';
+
+/** A complete record without a score factor, in the form of the API. */
+export function buildApiProduct(name: string, overrides: object = {}) {
+  return {
+    product_name: name,
+    lang: 'en',
+    ingredients_text: 'Water, rice',
+    nutriments: {
+      'energy-kcal_100g': 90,
+      fat_100g: 1,
+      'saturated-fat_100g': 0.2,
+      sugars_100g: 2,
+      salt_100g: 0.1,
+      proteins_100g: 2,
+      fiber_100g: 1,
+    },
+    ...overrides,
+  };
+}
+
+export async function selectScanMode(page: Page, name: ModeName) {
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
+/** Opens the app with the camera permission undecided, so that a test can prepare before its video starts. */
+export async function openAppWithoutCamera(page: Page) {
+  await page.context().clearPermissions();
+  await openApp(page);
+  await getButton(page, 'Turn on camera').waitFor();
+}
+
+export async function turnOnCamera(page: Page) {
+  await page.context().grantPermissions(['camera']);
+  await getButton(page, 'Turn on camera').click();
+}
+
+export async function setPageVisibility(page: Page, visibilityState: 'visible' | 'hidden') {
+  await page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}
+
+/** Records vibrations and camera streams. Call it before the page loads. */
+export async function spyOnDevice(page: Page, { cameraDelayMs = 0 } = {}) {
+  await page.addInitScript((delayMs) => {
+    const log = (window.deviceLog = { vibrations: [], tracks: [] });
+    // expo-haptics uses one pulse for an impact and several for an error.
+    navigator.vibrate = (pattern) => log.vibrations.push(pattern.length === 1 ? 'scan' : 'alert');
+    const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (constraints) => {
+      await new Promise((resolve) => setTimeout(resolve, delayMs));
+      const stream = await getUserMedia(constraints);
+      log.tracks.push(...stream.getTracks());
+      return stream;
+    };
+  }, cameraDelayMs);
+  return {
+    getVibrations: () => page.evaluate(() => window.deviceLog.vibrations),
+    getTrackStates: () => page.evaluate(() => window.deviceLog.tracks.map((track) => track.readyState)),
+  };
+}
