@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatBackup, parseBackup } from '../../src/store/backup/backupFormat';
 import { combineUserData } from '../../src/store/backup/combineUserData';
 import { exportFile } from '../../src/store/backup/exportFile';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { restoreBackup } from '../../src/store/backup/restoreThunks';
 import { createAppStore, type AppStore } from '../../src/store/createAppStore';
 import { deleteAllData } from '../../src/store/deleteAllData';
