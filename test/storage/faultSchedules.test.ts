@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { restoreBackup } from '../../src/store/backup/restoreThunks';
+import { saveBatchRead, undoBatchEntry } from '../../src/store/batch/batchThunks';
 import { createAppStore, type AppStore } from '../../src/store/createAppStore';
 import { deleteAllData } from '../../src/store/deleteAllData';
 import { deleteItem } from '../../src/store/inventory/itemThunks';
@@ -42,6 +43,8 @@ const USER_ACTIONS = {
   deleteScan: (index: number, state: RootState) => scanDeleted(pickId(state.scans, index)),
   addPack: (index: number) => addPack({ barcode: BARCODES[index % 3], expiryDate: `2030-01-1${index % 4}` }),
   consumePack: (index: number) => consumePack(BARCODES[index % 3]),
+  readIntoBatch: (index: number) => saveBatchRead(index % 2 ? 'add' : 'consume', { barcode: BARCODES[index % 3] }),
+  undoBatchEntry: (index: number, state: RootState) => undoBatchEntry(pickId(state.batch, index)),
   deleteItem: (index: number, state: RootState) => deleteItem(pickId(state.inventory, index)),
   addLine: (index: number) => addShoppingLine(`Line ${index}`),
   removeLine: (index: number, state: RootState) => shoppingLineRemoved(pickId(state.shoppingLines, index)),

@@ -122,6 +122,13 @@ test('a checkpoint in idle time empties the log and keeps the unchanged chunks',
   expect(listKeys('scans')).not.toContain(previousKeys[0]);
 });
 
+test('Clear history removes even a short history from the disk at once', async () => {
+  const { store, services } = await startStoreWith(buildUserData(2, 2, 1));
+  expect(getStoredText(services)).toContain(buildBarcode(1));
+  await store.dispatch(clearHistory());
+  expect(getStoredText(services)).not.toContain(buildBarcode(1));
+});
+
 test('a failed write is reported, and retried with backoff until it succeeds', async () => {
   const app = await startStoreWith(buildUserData(1, 1, 1));
   const { keyValueStore } = app.services;

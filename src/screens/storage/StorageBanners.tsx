@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { damageNoticeDismissed, type DamageKind } from '../../store/persistence/storageSlice';
-import { retryWrites } from '../../store/persistence/storageThunks';
+import { flushWrites } from '../../store/persistence/storageThunks';
 import { SPACING } from '../../theme/metrics';
 
 interface Props {
@@ -36,7 +36,7 @@ export function StorageBanners({ hasWriteFailed, damageNotice }: Props): ReactEl
             variant="secondary"
             icon="refresh"
             label={t('common.retry')}
-            onPress={() => dispatch(retryWrites())}
+            onPress={() => dispatch(flushWrites())}
             style={styles.action}
           />
         </Banner>

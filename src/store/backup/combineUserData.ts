@@ -76,9 +76,9 @@ function mergeSettings({ settings: current, inventory }: UserData, restored: Set
     profile: chooseValue('profile'),
     theme: chooseValue('theme'),
     language: chooseValue('language'),
-    lastBackupAt: chooseValue('lastBackupAt'),
-    // A merge must not switch off the reminders of items that are already on the device.
+    // For items that are already on the device, the file is no backup and must not switch reminders off.
     ...(inventory.length === 0 && {
+      lastBackupAt: chooseValue('lastBackupAt'),
       expiryReminders: chooseValue('expiryReminders'),
       warrantyReminders: chooseValue('warrantyReminders'),
       lowStockAlerts: chooseValue('lowStockAlerts'),

@@ -39,7 +39,7 @@ function isSameUserData(first: UserData, second: UserData): boolean {
 /** Loads the `UserData` slices and stores every change to them. docs/data-formats.md describes the format. */
 export function createPersistence({ keyValueStore, device }: AppServices, store: StoreAccess): Persistence {
   const reader = createValueReader(keyValueStore, (failure) => store.dispatch(loadFailureChanged(failure)));
-  const scheduler = createWriteScheduler({ writeChanges, onWriteSettled: reportWriteResult, onIdle: compactLog });
+  const scheduler = createWriteScheduler({ writeChanges, onWriteSettled: reportWriteResult, onIdle: queueCompaction });
   let tracker: ChangeTracker;
   let database: Database;
   /** Set while records are loading. */
@@ -80,7 +80,7 @@ export function createPersistence({ keyValueStore, device }: AppServices, store:
     loader?.cancelLoad();
     loader = undefined;
     store.dispatch(loadCompleted());
-    if (subscriptions.length > 0) compactLog();
+    if (subscriptions.length > 0) queueCompaction();
   }
 
   function captureChanges(): ChangeSet {
@@ -110,7 +110,10 @@ export function createPersistence({ keyValueStore, device }: AppServices, store:
     const changes = captureChanges();
     if (fitsInLog(changes)) {
       await database.commitChanges(getHeader(), changes);
-      return tracker.markWritten(changes);
+      tracker.markWritten(changes);
+      // A cleared history leaves the disk at once; other deleted records leave it in idle time.
+      if (changes.scans.size > 0 && store.getState().scans.length === 0) await compactLog();
+      return;
     }
     await completeLoad;
     if (isDeletionPending) return writeChanges();
@@ -121,11 +124,13 @@ export function createPersistence({ keyValueStore, device }: AppServices, store:
     });
   }
 
-  function compactLog(): void {
-    void scheduler.runExclusive(async () => {
-      // After a failure the log is still complete; `requestWrite` reports a failure only if a change is unwritten.
-      if (!loader && !isDeletionPending && database.isCheckpointDue()) await writeCheckpoint().catch(() => undefined);
-    });
+  async function compactLog(): Promise<void> {
+    // After a failure the log is still complete, so there is nothing to report.
+    if (!loader && !isDeletionPending && database.isCheckpointDue()) await writeCheckpoint().catch(() => undefined);
+  }
+
+  function queueCompaction(): void {
+    void scheduler.runExclusive(compactLog);
   }
 
   const replaceUserData: Persistence['replaceUserData'] = async (buildData, onProgress) => {
