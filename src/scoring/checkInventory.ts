@@ -32,17 +32,19 @@ function classifyProduct(product: Product, check: InventoryCheck, profile: Profi
   return result.level === 'unknown' || result.isPartial ? 'unchecked' : 'unflagged';
 }
 
-/** Partitions the `groups` that are in stock by the outcome of `check`. */
-export function checkInventory(
+/** Partitions the `groups` that are in stock by the outcome of `check`, awaiting `yieldIfDue` after each. */
+export async function checkInventory(
   groups: readonly InventoryGroup[],
   products: UserData['products'],
   check: InventoryCheck,
   profile: Profile,
-): InventoryCheckResult {
+  yieldIfDue: () => Promise<void>,
+): Promise<InventoryCheckResult> {
   const result: InventoryCheckResult = { flagged: [], unflagged: [], unchecked: [] };
   for (const group of groups) {
     const product = getGroupProduct(group, products);
     if (group.total > 0) result[product ? classifyProduct(product, check, profile) : 'unchecked'].push(group);
+    await yieldIfDue();
   }
   return result;
 }

@@ -77,7 +77,7 @@ test('the allergen and caution checks list matches and count what has no data', 
   await expect(getVisibleText(page, 'Peanuts are a separate choice')).toBeInViewport({ ratio: 1 });
   await checkScreen(page, 'inventory-allergen-sheet');
   await getButton(page, 'Nuts').click();
-  await expect(getVisibleText(page, 'Nuts: 1 item contains or may contain this')).toBeVisible();
+  await expect(getVisibleText(page, 'Nuts: listed on 1 item')).toBeVisible();
   await expect(getVisibleText(page, '1 item could not be checked')).toBeVisible();
   await expect(getInventoryRow(page, 'wafers').getByRole('button').first()).toHaveAccessibleName(
     /Hazelnut wafers.*Score 100 out of 100, Good.*Contains: Nuts/,

@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
+import { RecycledList } from '../../components/RecycledList';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { SPACING } from '../../theme/metrics';
@@ -22,15 +23,8 @@ interface Props {
   onResetFilters: () => void;
 }
 
-/** With the default, FlashList scrolls to keep the first row in place, which hides an item added above it. */
-const SCROLL_ANCHORING = { disabled: true };
-
-/** Browsers treat every scroll as a drag, so the scroll that follows a keystroke would blur the search field. */
-const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
-
-function getEntryKey(entry: InventoryListEntry): string {
-  return entry === 'uncheckedHeading' ? entry : entry.key;
-}
+/** The default on phones. In browsers it is twice that, and every search keystroke renders those rows too. */
+const DRAW_DISTANCE = 250;
 
 function getEntryType(entry: InventoryListEntry): string {
   return entry === 'uncheckedHeading' ? entry : 'group';
@@ -88,15 +82,12 @@ export const InventoryList = memo(function InventoryList({
 
   if (isLoading) return <LoadingIndicator />;
   return (
-    <FlashList
+    <RecycledList
       ref={listRef}
       data={entries}
       renderItem={renderEntry}
-      keyExtractor={getEntryKey}
+      drawDistance={DRAW_DISTANCE}
       getItemType={getEntryType}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       contentContainerStyle={{ paddingHorizontal: SPACING.gutter, paddingBottom: bottomInset + SPACING.rowGap }}
       ListHeaderComponent={checkResult && <CheckSummary allergen={filterAllergen} result={checkResult} />}
       ListEmptyComponent={

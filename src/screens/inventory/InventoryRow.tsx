@@ -76,9 +76,7 @@ export const InventoryRow = memo(function InventoryRow({
             size={48}
           />
           <View style={styles.text}>
-            <AppText variant="heading" numberOfLines={3}>
-              {name}
-            </AppText>
+            <AppText variant="heading">{name}</AppText>
             {dates !== undefined && (
               <AppText variant="caption" color="secondary">
                 {dates}
@@ -105,6 +103,11 @@ export const InventoryRow = memo(function InventoryRow({
           {warrantyEndDate && <CountdownTag kind="warranty" date={warrantyEndDate} today={today} />}
           {group.isLow && <Tag tone="warning" icon="trending-down" label={t('inventory.lowStock')} />}
           {!group.isLow && group.total === 0 && <Tag icon="cart-outline" label={t('inventory.finished')} />}
+          {!group.expiryDate && !warrantyEndDate && !group.isLow && group.total > 0 && (
+            <AppText variant="caption" color="secondary">
+              {t('inventory.noExpiryDate')}
+            </AppText>
+          )}
         </WrapRow>
         <QuantityStepper
           text={describeQuantity(group.total, group.unit, t)}

@@ -2,11 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLanguage } from '../../hooks/useLanguage';
-import { checkInventory, type InventoryCheck, type InventoryCheckResult } from '../../scoring/checkInventory';
+import type { InventoryCheck, InventoryCheckResult } from '../../scoring/checkInventory';
 import type { CalendarDate } from '../../types/fields';
 import type { UserData } from '../../types/userData';
 import { filterGroups, searchGroups, type StockFilter } from '../../utils/inventoryFilters';
 import { groupInventory, type InventoryGroup } from '../../utils/inventoryGroups';
+import { useInventoryCheck } from './useInventoryCheck';
 
 export type InventoryFilter = { kind: 'all' } | { kind: 'stock'; stockFilter: StockFilter } | InventoryCheck;
 
@@ -15,7 +16,7 @@ export type InventoryListEntry = InventoryGroup | 'uncheckedHeading';
 interface InventoryList {
   entries: readonly InventoryListEntry[];
   checkResult: InventoryCheckResult | undefined;
-  /** True while the filter or the query depends on products that are still being read from storage. */
+  /** True while the filter or the query depends on products that are still being read or checked. */
   isLoading: boolean;
   /** Keeps the rows and their order until the filter, the query or the focus changes. */
   freezeOrder: () => void;
@@ -31,8 +32,9 @@ export function useInventoryList(filter: InventoryFilter, query: string, today: 
   const check = filter.kind === 'allergen' || filter.kind === 'caution' ? filter : undefined;
   const needsProducts = check !== undefined || query !== '';
   const products = useAppSelector((state) => (needsProducts ? state.products : NO_PRODUCTS));
-  const profile = useAppSelector((state) => (check ? state.settings.profile : 'none'));
-  const isLoading = useAppSelector((state) => needsProducts && state.storage.loadPhase !== 'complete');
+  const isReadingStorage = useAppSelector((state) => needsProducts && state.storage.loadPhase !== 'complete');
+  const checkResult = useInventoryCheck(isReadingStorage ? undefined : check, groups, products);
+  const isLoading = check ? !checkResult : isReadingStorage;
 
   const [previousInputs, setPreviousInputs] = useState({ filter, query, today });
   if (previousInputs.filter !== filter || previousInputs.query !== query || previousInputs.today !== today) {
@@ -45,11 +47,6 @@ export function useInventoryList(filter: InventoryFilter, query: string, today: 
     const currentGroups = dispatch((_dispatch, getState) => groupInventory(getState().inventory));
     setFrozenGroups((previousGroups) => previousGroups ?? currentGroups);
   }, [dispatch]);
-
-  const checkResult = useMemo(
-    () => (check && !isLoading ? checkInventory(groups, products, check, profile) : undefined),
-    [check, groups, isLoading, products, profile],
-  );
 
   const entries = useMemo((): readonly InventoryListEntry[] => {
     if (isLoading) return [];

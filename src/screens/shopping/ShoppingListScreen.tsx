@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
+import { RecycledList } from '../../components/RecycledList';
 import { Screen } from '../../components/Screen';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -33,14 +33,11 @@ export function ShoppingListScreen({ navigation }: TabScreenProps<'ShoppingList'
       }
     >
       {isLoaded ? (
-        <FlashList
+        <RecycledList
           data={entries}
-          keyExtractor={(entry) => entry.key}
           renderItem={({ item }) => (
             <ShoppingRow entry={item} onTick={tickEntry} onChangeCount={changeCount} onRemove={removeLine} />
           )}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingHorizontal: SPACING.gutter, paddingBottom: bottomInset + SNACKBAR_CLEARANCE }}
           ListHeaderComponent={
             <View style={styles.header}>
