@@ -137,7 +137,7 @@ test('Product Detail shows the alert above the score and explains each part', as
   await openTab(page, 'Settings');
   await page.getByRole('radio', { name: 'Child (4–12)' }).click();
   await getButton(page, /^Allergens and ingredients to avoid/).click();
-  await page.getByText('Nuts', { exact: true }).click();
+  await getButton(page, 'Nuts').click();
   await enterBarcode(page, BARCODE);
 
   await expect(page.getByRole('alert')).toContainText('Contains: Nuts');

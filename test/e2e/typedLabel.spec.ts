@@ -79,3 +79,13 @@ test('the name of one weighed pack is offered for the next', async ({ page }) =>
   await getButton(page, 'Use “Young Gouda”').click();
   await expect(page.getByRole('heading', { name: 'Young Gouda' })).toBeVisible();
 });
+
+test('a typed cosmetic is scored by the cosmetic rules', async ({ page }) => {
+  await openApp(page);
+  await enterBarcode(page, '4006381333931');
+  await getButton(page, 'Type the label').click();
+  await page.getByRole('radio', { name: 'Cosmetic or other' }).click();
+  await page.getByRole('textbox').fill('Aqua, Glycerin, Parfum, Butylphenyl Methylpropional');
+  await getButton(page, 'Save').click();
+  await expect(getScore(page, 'Score 39 out of 100, Caution')).toBeVisible();
+});

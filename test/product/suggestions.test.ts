@@ -49,6 +49,7 @@ describe('findSuggestions', () => {
 
   test.each<[string, Partial<Product>, Partial<Settings>]>([
     ['shares only broad categories', { categories: ['en:snacks', 'en:sweet-snacks', 'en:candies'] }, {}],
+    ['has a narrower category', { categories: [...categories, 'en:wafers'] }, {}],
     ['is partial', { nutriments: { ...nutriments, salt: undefined } }, {}],
     ['has no ingredient list to check', { ingredientsText: undefined }, { allergens: ['milk'] }],
     ['contains a selected allergen', { allergenTags: ['en:milk'] }, { allergens: ['milk'] }],

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getNutriments } from '../../src/utils/productFields';
 import { createLabelFormValues, parseLabelForm, type LabelFormValues } from '../../src/utils/typedLabel/labelForm';
 import { formatAmountInput, parseAmount } from '../../src/utils/typedLabel/parseAmount';

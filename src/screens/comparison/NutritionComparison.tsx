@@ -22,7 +22,7 @@ export function NutritionComparison({ products }: Props): ReactElement {
 
   function listAmountLines(product: Product, key: NutrimentKey): CellLine[] {
     const amount = getComparedAmount(product, key);
-    if (amount === undefined) return [{ text: t('compare.notAvailable'), color: 'secondary', variant: 'caption' }];
+    if (amount === undefined) return [{ text: t('compare.notAvailable'), color: 'neutral', variant: 'caption' }];
     const amountLine: CellLine = { text: formatNutriment(key, amount, language), variant: 'heading' };
     const rule = NUTRITION_THRESHOLDS[key];
     if (rule && meetsThreshold(amount, rule)) {

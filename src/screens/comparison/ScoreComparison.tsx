@@ -33,19 +33,24 @@ export function ScoreComparison({ products, settings }: Props): ReactElement {
     if (alert.matches.length === 0) {
       return [{ text: t(`alerts.status.${alert.status}`), color: ALERT_APPEARANCE[alert.status].tone }];
     }
-    return listAlertLines(alert, t).map(({ status, text }) => ({ text, color: ALERT_APPEARANCE[status].tone }));
+    return listAlertLines(alert, t).map(({ status, text }) => ({
+      text,
+      color: ALERT_APPEARANCE[status].tone,
+      isTinted: true,
+    }));
   }
 
   function listFindings(product: Product): CellLine[] {
     const result = computeScore(product, settings.profile);
-    if (result.score === null) return [{ text: t('alerts.status.noData'), color: 'secondary' }];
+    if (result.score === null) return [{ text: t('alerts.status.noData'), color: 'neutral' }];
     const lines = listMainFindings(result, t, language).map(({ label, tone }): CellLine => ({
       text: label,
       color: tone,
+      isTinted: true,
     }));
     if (result.isPartial) {
       const fields = result.missingData.map((field) => t(`product.score.missingFields.${field}`)).join(', ');
-      lines.push({ text: t('compare.missing', { fields }), color: 'secondary', variant: 'caption' });
+      lines.push({ text: t('compare.missing', { fields }), color: 'neutral', variant: 'caption' });
     }
     return lines.length > 0 ? lines : [{ text: t('compare.noFindings'), color: 'neutral' }];
   }

@@ -79,8 +79,11 @@ export function ScoreWaterfall({ result, score }: Props): ReactElement {
           const width = toPercent(Math.max(from, to)) - left;
           return (
             <View key={id} style={styles.row}>
-              <AppText variant="caption" numberOfLines={1} style={styles.label}>
+              <AppText variant="caption" numberOfLines={2} style={styles.label}>
                 {label}
+              </AppText>
+              <AppText variant="label" color={tone} style={styles.value}>
+                {value}
               </AppText>
               <View style={styles.track}>
                 {id !== 'end' && <View style={[styles.connector, { left: `${toPercent(to)}%` }]} />}
@@ -88,9 +91,6 @@ export function ScoreWaterfall({ result, score }: Props): ReactElement {
                   style={[styles.bar, { left: `${left}%`, width: `${width}%`, backgroundColor: palette[tone].fill }]}
                 />
               </View>
-              <AppText variant="label" color={tone} maxFontSizeMultiplier={1.3} style={styles.value}>
-                {value}
-              </AppText>
             </View>
           );
         })}
@@ -107,9 +107,9 @@ export function ScoreWaterfall({ result, score }: Props): ReactElement {
 }
 
 const useStyles = defineStyles((palette) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 26 },
-  label: { width: '42%' },
-  track: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 28 },
+  label: { flex: 1 },
+  track: { width: '42%', marginLeft: 4, alignSelf: 'stretch', justifyContent: 'center' },
   bar: { position: 'absolute', minWidth: 2, height: 16, borderRadius: 4 },
   connector: {
     position: 'absolute',
@@ -119,6 +119,6 @@ const useStyles = defineStyles((palette) => ({
     marginLeft: -0.5,
     backgroundColor: palette.neutral.outline,
   },
-  value: { width: 36, textAlign: 'right', letterSpacing: POINTS_LETTER_SPACING },
+  value: { letterSpacing: POINTS_LETTER_SPACING },
   legend: { justifyContent: 'center', columnGap: 14 },
 }));

@@ -32,7 +32,7 @@ export function NutrimentRow({ nutrimentKey, amount, isTyped }: Props): ReactEle
   const tone = isHigh ? getPointsTone(rule.points) : 'neutral';
   return (
     <View accessible style={styles.row}>
-      <WrapRow>
+      <WrapRow style={styles.values}>
         <AppText style={styles.name}>{t(`product.nutrition.nutrients.${nutrimentKey}`)}</AppText>
         {isTyped && (
           <AppText variant="micro" color="primary">
@@ -79,6 +79,7 @@ export function NutrimentRow({ nutrimentKey, amount, isTyped }: Props): ReactEle
 
 const useStyles = defineStyles((palette) => ({
   row: { gap: 5 },
+  values: { justifyContent: 'flex-end' },
   name: { flexGrow: 1, flexShrink: 1 },
   missing: { flexShrink: 1 },
   track: { height: 8, backgroundColor: palette.neutral.tint, borderRadius: RADII.round },

@@ -2,7 +2,7 @@ import { useCallback, useDeferredValue, useEffect, useState, type ReactElement }
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AlertBanner } from '../../components/AlertBanner';
-import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useProduct } from '../../hooks/useProduct';
@@ -21,6 +21,7 @@ import { ProductSections } from './ProductSections';
 import { ScanAnnouncer } from './ScanAnnouncer';
 import { ScoreCard } from './ScoreCard';
 import { SuggestedNameNotice } from './SuggestedNameNotice';
+import { useScoringWarmUp } from './useScoringWarmUp';
 
 export function ProductDetailScreen({ navigation, route }: TabScreenProps<'ProductDetail'>): ReactElement {
   const { barcode, expiryDate, isNewScan } = route.params;
@@ -38,6 +39,7 @@ export function ProductDetailScreen({ navigation, route }: TabScreenProps<'Produ
   // The cards below the score render in a second, interruptible pass.
   const deferredProduct = useDeferredValue(isLoading ? null : product, null);
 
+  useScoringWarmUp(isLoading);
   useEffect(() => {
     if (!isNewScan) void dispatch(resumePendingLookup(barcode));
   }, [barcode, dispatch, isNewScan]);
@@ -53,20 +55,13 @@ export function ProductDetailScreen({ navigation, route }: TabScreenProps<'Produ
   );
   const openComparison = useCallback((barcodes: string[]) => navigation.push('Comparison', { barcodes }), [navigation]);
 
-  const editButton = hasDetails && (
-    <Button
-      isCompact
-      variant="secondary"
-      icon="create-outline"
-      label={t('product.edit.action')}
-      onPress={() => setIsEditing(true)}
-    />
-  );
-
   return (
-    <ScrollScreen title={t('product.title')} onBack={navigation.goBack} actions={editButton}>
+    <ScrollScreen title={t('product.title')} onBack={navigation.goBack}>
       <View style={styles.barcodeRow}>
         <BarcodeChip barcode={barcode} />
+        {hasDetails && (
+          <Chip icon="create-outline" label={t('product.edit.action')} onPress={() => setIsEditing(true)} />
+        )}
         {isNewScan && <ScanAnnouncer product={product} result={result} alert={alert} notice={notice} />}
       </View>
       {hasDetails && <IdentityCard product={product} />}
@@ -103,6 +98,6 @@ export function ProductDetailScreen({ navigation, route }: TabScreenProps<'Produ
 }
 
 const styles = StyleSheet.create({
-  // The negative margins cancel the part of the chip's touch target that is not drawn.
-  barcodeRow: { flexDirection: 'row', marginTop: -4, marginBottom: -8 },
+  // The negative margin cancels the part of each chip's touch target that is not drawn.
+  barcodeRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', marginBottom: -6 },
 });

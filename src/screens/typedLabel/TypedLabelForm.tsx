@@ -16,8 +16,8 @@ import { formatNutriment } from '../../i18n/formatNutriment';
 import { getFormatters } from '../../i18n/formatters';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { getNutritionBasis } from '../../scoring/nutritionThresholds';
-import { saveUserLabel } from '../../store/products/productThunks';
-import { NUTRIMENT_KEYS, type NutrimentKey, type Product } from '../../types/product';
+import { editProduct, saveUserLabel } from '../../store/products/productThunks';
+import { NUTRIMENT_KEYS, PRODUCT_TYPES, type NutrimentKey, type Product } from '../../types/product';
 import { getProductType } from '../../utils/productFields';
 import {
   createLabelFormValues,
@@ -45,9 +45,11 @@ export function TypedLabelForm({ product, onBack }: Props): ReactElement {
     createLabelFormValues(product.userLabel, getNutritionBasis(product), example.charAt(1)),
   );
   const [values, setValues] = useState(initialValues);
+  const [initialType] = useState(getProductType(product));
+  const [type, setType] = useState(initialType);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
-  const { discardDialog, closeForm } = useDiscardGuard(!shallowEqual(values, initialValues));
+  const { discardDialog, closeForm } = useDiscardGuard(type !== initialType || !shallowEqual(values, initialValues));
 
   const parsedForm = parseLabelForm(values);
   const isValid = parsedForm.kind === 'valid' && (parsedForm.label ?? product.userLabel) !== undefined;
@@ -79,11 +81,14 @@ export function TypedLabelForm({ product, onBack }: Props): ReactElement {
     return t('product.label.databaseValue', { amount: formatNutriment(key, fetchedValue, language) });
   }
 
-  function saveLabel(): void {
+  async function saveLabel(): Promise<void> {
     setIsSubmitted(true);
     if (!isValid) return;
     setIsSaving(true);
-    void dispatch(saveUserLabel({ barcode: product.barcode, label: parsedForm.label })).then(closeForm);
+    const { barcode, userName = '' } = product;
+    if (type !== initialType) await dispatch(editProduct({ barcode, name: userName, type }));
+    await dispatch(saveUserLabel({ barcode, label: parsedForm.label }));
+    closeForm();
   }
 
   const footer = (
@@ -93,13 +98,21 @@ export function TypedLabelForm({ product, onBack }: Props): ReactElement {
           {formError}
         </AppText>
       )}
-      <Button label={t('common.save')} isDisabled={isSaving} onPress={saveLabel} />
+      <Button label={t('common.save')} isDisabled={isSaving} onPress={() => void saveLabel()} />
     </>
   );
 
   return (
     <ScrollScreen title={t('product.label.title')} onBack={onBack} footer={footer}>
       <AppText color="secondary">{t('product.label.introduction')}</AppText>
+      {(product.status !== 'found' || type !== initialType) && (
+        <SegmentedChoice
+          label={t('product.edit.type')}
+          options={PRODUCT_TYPES.map((value) => ({ value, label: t(`product.label.types.${value}`) }))}
+          value={type}
+          onChange={setType}
+        />
+      )}
       <Card>
         <TextField
           multiline
@@ -111,7 +124,7 @@ export function TypedLabelForm({ product, onBack }: Props): ReactElement {
           onChangeText={(ingredientsText) => changeValues({ ingredientsText })}
         />
       </Card>
-      {(getProductType(product) === 'food' || NUTRIMENT_KEYS.some((key) => values[key] !== '')) && (
+      {(type === 'food' || NUTRIMENT_KEYS.some((key) => values[key] !== '')) && (
         <Card title={t('product.nutrition.title')}>
           <SegmentedChoice
             label={t('product.nutrition.title')}

@@ -28,6 +28,7 @@ function listCandidates(product: Product, category: string, history: Pick<UserDa
   for (const barcode of listScannedBarcodes(history.scans)) {
     const candidate = history.products[barcode];
     if (!candidate?.categories.includes(category) || barcode === product.barcode) continue;
+    if (findSpecificCategory(candidate.categories) !== category) continue;
     if (getProductType(candidate) === getProductType(product)) candidates.push(candidate);
     if (candidates.length === MAX_CANDIDATE_COUNT) break;
   }
