@@ -74,7 +74,8 @@ export function ScoreWaterfall({ result, score }: Props): ReactElement {
   return (
     <>
       <View accessible role="img" aria-label={t('product.explanation.chart', { baseScore: BASE_SCORE, score })}>
-        {bars.map(({ id, label, value, from, to, tone }) => {
+        {bars.map(({ id, label, value, from, to, tone }, index) => {
+          const previousBar = bars[index - 1];
           const left = toPercent(Math.min(from, to));
           const width = toPercent(Math.max(from, to)) - left;
           return (
@@ -86,7 +87,8 @@ export function ScoreWaterfall({ result, score }: Props): ReactElement {
                 {value}
               </AppText>
               <View style={styles.track}>
-                {id !== 'end' && <View style={[styles.connector, { left: `${toPercent(to)}%` }]} />}
+                {previousBar && <View style={[styles.connector, { top: 0, left: `${toPercent(previousBar.to)}%` }]} />}
+                {id !== 'end' && <View style={[styles.connector, { bottom: 0, left: `${toPercent(to)}%` }]} />}
                 <View
                   style={[styles.bar, { left: `${left}%`, width: `${width}%`, backgroundColor: palette[tone].fill }]}
                 />
@@ -108,14 +110,13 @@ export function ScoreWaterfall({ result, score }: Props): ReactElement {
 
 const useStyles = defineStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 28 },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
   track: { width: '42%', marginLeft: 4, alignSelf: 'stretch', justifyContent: 'center' },
   bar: { position: 'absolute', minWidth: 2, height: 16, borderRadius: 4 },
   connector: {
     position: 'absolute',
-    top: '50%',
     width: 1,
-    height: '100%',
+    height: '50%',
     marginLeft: -0.5,
     backgroundColor: palette.neutral.outline,
   },
