@@ -26,6 +26,7 @@ test('the list groups dates, sorts, filters, searches and holds its order while 
   await addItem(page, { name: 'Milk', quantity: 2, unit: 'Bottles', expiryDate: '2027-03-23' });
   await addItem(page, { name: 'Milk', unit: 'Bottles', expiryDate: '2027-03-12', threshold: 3 });
   await addItem(page, { name: 'Crème fraîche', expiryDate: '2027-03-09' });
+  await expect(getInventoryRow(page)).toHaveText([/Crème/, /Milk/, /Kettle/]);
   await page.reload();
   await openTab(page, 'Inventory');
   const rows = getInventoryRow(page);
@@ -55,6 +56,13 @@ test('the list groups dates, sorts, filters, searches and holds its order while 
   await checkScreen(page, 'inventory-no-match');
   await getButton(page, 'All').click();
   await expect(rows).toHaveText([/Crème/]);
+});
+
+test('a list that a form covers mounts no further rows @long', async ({ page }) => {
+  for (let index = 0; index < 25; index += 1) await addItem(page, { name: `Tin ${index}` });
+  await openItem(page, 'Tin 24');
+  await checkScreen(page, 'item-edit');
+  expect(await page.getByTestId('inventory-row').count()).toBeLessThan(15);
 });
 
 test('the allergen and caution checks list matches and count what has no data', async ({ page, productApi }) => {

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useShowSnackbar } from '../../components/SnackbarHost';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useLanguage } from '../../hooks/useLanguage';
 import { describePack } from '../../i18n/inventoryText';
 import { deleteItem } from '../../store/inventory/itemThunks';
 import type { InventoryItem } from '../../types/inventoryItem';
+import { useStoredMessage } from './useStoredMessage';
 
 interface Props {
   item: InventoryItem;
@@ -20,13 +20,13 @@ export function DeleteItemButton({ item, name, hasOtherItems, onDeleted }: Props
   const { t } = useTranslation();
   const language = useLanguage();
   const dispatch = useAppDispatch();
-  const showSnackbar = useShowSnackbar();
+  const showStoredMessage = useStoredMessage();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmDeletion(): void {
     setIsConfirming(false);
     dispatch(deleteItem(item.id));
-    showSnackbar({ message: t('inventory.form.deleted') });
+    void showStoredMessage(t('inventory.form.deleted'));
     onDeleted();
   }
 

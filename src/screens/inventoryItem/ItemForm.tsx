@@ -5,7 +5,6 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { DiscardDialog } from '../../components/DiscardDialog';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { useShowSnackbar } from '../../components/SnackbarHost';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useProduct } from '../../hooks/useProduct';
@@ -25,6 +24,7 @@ import { getProductName } from '../../utils/productFields';
 import { DeleteItemButton } from './DeleteItemButton';
 import { ItemFields } from './ItemFields';
 import { PackChooser } from './PackChooser';
+import { useStoredMessage } from './useStoredMessage';
 
 interface Props {
   source: ItemFormSource;
@@ -38,7 +38,7 @@ export function ItemForm({ source, onBack, onSelectItem, onOpenProduct }: Props)
   const { t } = useTranslation();
   const language = useLanguage();
   const dispatch = useAppDispatch();
-  const showSnackbar = useShowSnackbar();
+  const showStoredMessage = useStoredMessage();
   const { item, group, barcode } = source;
   const product = useProduct(barcode);
   // Only edited fields are held, so a product name that arrives later fills an untouched field.
@@ -60,7 +60,7 @@ export function ItemForm({ source, onBack, onSelectItem, onOpenProduct }: Props)
     if (result.kind === 'invalid') return setStatus('rejected');
     setStatus('saved');
     dispatch(saveItem(result.draft, { itemId: item?.id, groupKey: group?.key }));
-    showSnackbar({ message: t('inventory.form.saved') });
+    void showStoredMessage(t('inventory.form.saved'));
     closeForm();
   }
 
