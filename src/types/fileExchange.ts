@@ -1,11 +1,11 @@
-export interface ExportFile {
+interface ExportFile {
   name: string;
   mimeType: string;
   /** Concatenated and encoded as UTF-8. */
   parts: string[];
 }
 
-export type FileSelection = { kind: 'cancelled' } | { kind: 'oversized' } | { kind: 'selected'; text: string };
+type FileSelection = { kind: 'cancelled' } | { kind: 'oversized' } | { kind: 'selected'; text: string };
 
 /** Moves files between the app and the user. */
 export interface FileExchange {

@@ -1,10 +1,10 @@
 const MAX_READABLE_BYTES = 2_000_000;
 const MAX_INLINE_LENGTH = 1024;
 
-export type StorageOperation = 'list' | 'read' | 'write' | 'remove';
+type StorageOperation = 'list' | 'read' | 'write' | 'remove';
 
 /** `rejectAfter` applies a write or removal and then reports a failure. */
-export type StorageFault = 'reject' | 'rejectAfter' | undefined;
+type StorageFault = 'reject' | 'rejectAfter' | undefined;
 
 /**
  * Combines the phones' weaknesses: `multiSet` and `multiRemove` are not atomic, a value over 2 MB cannot be read back,

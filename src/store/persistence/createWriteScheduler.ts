@@ -11,7 +11,7 @@ interface Callbacks {
   onIdle(): void;
 }
 
-export interface WriteScheduler {
+interface WriteScheduler {
   /** Resolves with the success of the next call of `writeChanges`. Requests made before it starts share it. */
   requestWrite(): Promise<boolean>;
   /** Runs `task` between writes. */
