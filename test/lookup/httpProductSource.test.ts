@@ -15,7 +15,11 @@ afterAll(() => {
 function fetchProduct(database, timeoutMs = 8000) {
   const origin = `http://127.0.0.1:${server.address().port}`;
   const origins = { food: `${origin}/food`, beauty: `${origin}/beauty` };
-  return createHttpProductSource({ origins, timeoutMs, userAgent: 'Shelfpeek/1.0.0' }).fetchProduct(database, BARCODE);
+  return createHttpProductSource({
+    origins,
+    timeoutMs,
+    platformHeaders: { 'User-Agent': 'Shelfpeek/1.0.0' },
+  }).fetchProduct(database, BARCODE);
 }
 
 describe.each(['food', 'beauty'])('the %s host', (database) => {

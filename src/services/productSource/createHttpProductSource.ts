@@ -6,16 +6,16 @@ import { REQUESTED_FIELDS } from './responseSchema';
 interface Options {
   origins: Record<ProductDatabase, string>;
   timeoutMs: number;
-  userAgent: string | undefined;
+  platformHeaders: Record<string, string>;
 }
 
-export function createHttpProductSource({ origins, timeoutMs, userAgent }: Options): ProductSource {
+export function createHttpProductSource({ origins, timeoutMs, platformHeaders }: Options): ProductSource {
   const client = createHttpClient({
     validateStatus: null,
     // React Native stores and sends cookies unless this is false.
     withCredentials: false,
     // iOS and browsers send the user's languages unless Accept-Language is set.
-    headers: { Accept: 'application/json', 'Accept-Language': '*', ...(userAgent && { 'User-Agent': userAgent }) },
+    headers: { Accept: 'application/json', 'Accept-Language': '*', ...platformHeaders },
   });
 
   return {

@@ -7,10 +7,15 @@ import { createHttpProductSource } from './createHttpProductSource';
 
 export function createProductSource(): ProductSource {
   const config = Constants.expoConfig;
+  const phoneHeaders = {
+    'User-Agent': formatUserAgent(config?.version, config?.extra?.contact),
+    // The HTTP disk cache would keep looked-up barcodes after the history is cleared.
+    'Cache-Control': 'no-store',
+  };
   return createHttpProductSource({
     origins: DATABASE_ORIGINS,
     timeoutMs: REQUEST_TIMEOUT_MS,
-    // Browsers do not let a page set this header.
-    userAgent: Platform.OS === 'web' ? undefined : formatUserAgent(config?.version, config?.extra?.contact),
+    // A page cannot set User-Agent, and Cache-Control would add a CORS preflight request.
+    platformHeaders: Platform.OS === 'web' ? {} : phoneHeaders,
   });
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { RATE_LIMIT_PAUSE_MS, RATE_WINDOW_MS } from '../../config/lookupTiming';
 import type { KeyValueStore } from '../../types/keyValueStore';
+import { MIN_VALUE_LENGTH } from '../persistence/valueFormat';
 
 /** Outside the user's data: it holds no barcode and is in no backup. */
 const STORAGE_KEY = 'requestLog';
@@ -30,7 +31,7 @@ export function createRateLimiter(keyValueStore: KeyValueStore): RateLimiter {
   let log: RequestLog = { requests: [] };
 
   function saveLog(): void {
-    keyValueStore.multiSet([[STORAGE_KEY, JSON.stringify(log)]]).catch(() => undefined);
+    keyValueStore.multiSet([[STORAGE_KEY, JSON.stringify(log).padEnd(MIN_VALUE_LENGTH)]]).catch(() => undefined);
   }
 
   /** Drops expired requests. Times after `now` come from a clock change, and would block requests until then. */
