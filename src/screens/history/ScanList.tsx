@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
+import { SEARCHABLE_LIST_PROPS } from '../../components/searchableListProps';
 import { useShowSnackbar } from '../../components/SnackbarHost';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -24,8 +24,6 @@ interface Props {
 }
 
 const MAX_SELECTED_COUNT = 3;
-/** FlashList otherwise keeps the previous first row in place, which hides a new scan above it. */
-const SCROLL_ANCHORING = { disabled: true };
 
 export function ScanList({ filter, mode, selectedBarcodes, onPressProduct, onClearFilter }: Props): ReactElement {
   const { t } = useTranslation();
@@ -81,10 +79,7 @@ export function ScanList({ filter, mode, selectedBarcodes, onPressProduct, onCle
       ListFooterComponent={isLoading ? <LoadingIndicator /> : null}
       onEndReached={loadMore}
       onEndReachedThreshold={3}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      // In a browser this mode also blurs the search field when the list scrolls to its top.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      {...SEARCHABLE_LIST_PROPS}
       contentContainerStyle={{ paddingBottom: mode === 'compare' ? 0 : bottomInset + SPACING.rowGap }}
     />
   );

@@ -31,12 +31,17 @@ export const ScanRow = memo(function ScanRow(props: Props): ReactElement {
   const wasDraggedRef = useRef(false);
   const deleteEntry = (): void => onDelete(entry, details.name);
 
+  function handlePress(): void {
+    if (!wasDraggedRef.current) onPress(entry.barcode);
+    wasDraggedRef.current = false;
+  }
+
   return (
     <View style={styles.cell}>
       <SwipeToDelete
         recyclingKey={entry.id}
         isEnabled={!isComparing}
-        onDragStart={() => (wasDraggedRef.current = true)}
+        onDragStart={() => (wasDraggedRef.current = Platform.OS === 'web')}
         onDelete={deleteEntry}
       >
         <View style={[styles.card, isSelected && styles.selectedCard]}>
@@ -48,8 +53,8 @@ export const ScanRow = memo(function ScanRow(props: Props): ReactElement {
             accessibilityActions={isComparing ? [] : [{ name: 'delete', label: t('common.delete') }]}
             onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && deleteEntry()}
             disabled={isDisabled}
-            onPressIn={() => (wasDraggedRef.current = false)}
-            onPress={() => !wasDraggedRef.current && onPress(entry.barcode)}
+            onPointerDown={() => (wasDraggedRef.current = false)}
+            onPress={handlePress}
             style={styles.content}
           >
             {isComparing && (
