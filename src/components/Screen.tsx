@@ -24,10 +24,17 @@ export function Screen({ title, onBack, actions, children }: ScreenProps): React
   return (
     <View style={[styles.screen, { paddingTop: safeAreaInsets.top }]}>
       <View style={styles.header}>
-        {onBack && <IconButton icon="chevron-back" accessibilityLabel={t('common.back')} onPress={onBack} />}
-        <AppText variant={onBack ? 'title' : 'display'} headingLevel={1} style={styles.title}>
-          {title}
-        </AppText>
+        <View style={styles.titleGroup}>
+          {onBack && <IconButton icon="chevron-back" accessibilityLabel={t('common.back')} onPress={onBack} />}
+          <AppText
+            variant={onBack ? 'title' : 'display'}
+            headingLevel={1}
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+        </View>
         {actions}
       </View>
       {children}
@@ -39,11 +46,13 @@ const useStyles = defineStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 10,
     minHeight: 68,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: 12,
   },
-  title: { flex: 1 },
+  titleGroup: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, gap: 10, maxWidth: '100%' },
+  title: { flexShrink: 1, minWidth: 0 },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { defineStyles } from '../theme/defineStyles';
@@ -17,8 +17,9 @@ export function SearchField({ label, value, onChangeText }: Props): ReactElement
   const { t } = useTranslation();
   const palette = usePalette();
   const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, isFocused && styles.focused]}>
       <Icon name="search" size={18} color="secondary" />
       <TextInput
         aria-label={label}
@@ -30,6 +31,8 @@ export function SearchField({ label, value, onChangeText }: Props): ReactElement
         enterKeyHint="search"
         value={value}
         onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         style={styles.input}
       />
       {value !== '' && (
@@ -54,7 +57,10 @@ const useStyles = defineStyles((palette) => ({
     borderColor: palette.border,
     borderRadius: RADII.input,
   },
+  focused: { borderColor: palette.success.text },
   input: {
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     flex: 1,
     minWidth: 0,
     minHeight: 46,

@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { RouteProp } from '@react-navigation/native';
+import { useIsFocused, type RouteProp } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AlertSettingsScreen } from '../screens/alerts/AlertSettingsScreen';
 import { ComparisonScreen } from '../screens/comparison/ComparisonScreen';
 import { ExplanationScreen } from '../screens/explanation/ExplanationScreen';
@@ -27,16 +28,20 @@ const HOME_SCREENS: Record<TabName, ComponentType<TabScreenProps<'Home'>>> = {
 };
 
 function TabStack({ route }: { route: RouteProp<TabRoutes> }): ReactElement {
+  // In browsers an unfocused tab is only aria-hidden, so the tab key would still reach its controls.
+  const inert = !useIsFocused();
   return (
-    <Stack.Navigator screenOptions={useStackOptions()}>
-      <Stack.Screen name="Home" component={HOME_SCREENS[route.name]} />
-      <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
-      <Stack.Screen name="Explanation" component={ExplanationScreen} />
-      <Stack.Screen name="Comparison" component={ComparisonScreen} />
-      <Stack.Screen name="ShoppingList" component={ShoppingListScreen} />
-      <Stack.Screen name="AlertSettings" component={AlertSettingsScreen} />
-      <Stack.Screen name="Privacy" component={PrivacyScreen} />
-    </Stack.Navigator>
+    <View {...{ inert }} style={styles.stack}>
+      <Stack.Navigator screenOptions={useStackOptions()}>
+        <Stack.Screen name="Home" component={HOME_SCREENS[route.name]} />
+        <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
+        <Stack.Screen name="Explanation" component={ExplanationScreen} />
+        <Stack.Screen name="Comparison" component={ComparisonScreen} />
+        <Stack.Screen name="ShoppingList" component={ShoppingListScreen} />
+        <Stack.Screen name="AlertSettings" component={AlertSettingsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      </Stack.Navigator>
+    </View>
   );
 }
 
@@ -53,3 +58,7 @@ export function TabNavigator(): ReactElement {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  stack: { flex: 1 },
+});
