@@ -10,7 +10,7 @@ const product = buildProduct({
 });
 
 function isMatch(query, { type, language = 'en' } = {}) {
-  return createScanFilter({ query, type }, language)(product.barcode, product);
+  return createScanFilter({ query, type }, language).matchesProduct(product.barcode, product);
 }
 
 test.each([
@@ -40,6 +40,11 @@ test("the type filter uses the user's override and combines with the query", () 
     isMatch('', { type: 'food' }),
     isMatch('jam', { type: 'general' }),
   ]).toEqual([true, false, false]);
+});
+
+test('the pre-check rules out only words that no product has', () => {
+  const canMatch = (query) => createScanFilter({ query }, 'en').canMatchAny({ [product.barcode]: product });
+  expect(['nell’s CREME', '0496 3406', 'caramel'].map(canMatch)).toEqual([true, true, false]);
 });
 
 test('a blank query without a type filters nothing', () => {

@@ -1,5 +1,6 @@
 import type { InterfaceLanguage } from '../../types/language';
 import type { Product, ProductType } from '../../types/product';
+import type { UserData } from '../../types/userData';
 import { compressToUpcE, parseBarcode, removeBarcodeSeparators } from '../../utils/barcode';
 import { foldText } from '../../utils/foldText';
 import { memoizeByReference } from '../../utils/memoizeByReference';
@@ -11,7 +12,11 @@ export interface FilterCriteria {
   type: ProductType | undefined;
 }
 
-export type ScanFilter = (barcode: string, product: Product | undefined) => boolean;
+export interface ScanFilter {
+  matchesProduct(barcode: string, product: Product | undefined): boolean;
+  /** A quick pre-check: false only when no scan of any of `products` can match. */
+  canMatchAny(products: UserData['products']): boolean;
+}
 
 /** Phone keyboards replace the straight apostrophe with a typographic one. */
 const APOSTROPHES = /['‘’´`]/g;
@@ -20,7 +25,7 @@ function foldSearchText(text: string): string {
   return foldText(text.replace(APOSTROPHES, ''));
 }
 
-const getSearchTextCache = memoizeByReference((_product: Product): Partial<Record<InterfaceLanguage, string>> => ({}));
+const getSearchTextCache = memoizeByReference((_source: object): Partial<Record<InterfaceLanguage, string>> => ({}));
 
 function getSearchText(product: Product, language: InterfaceLanguage): string {
   const { userName, nameTranslations, name, brand } = product;
@@ -28,10 +33,17 @@ function getSearchText(product: Product, language: InterfaceLanguage): string {
   return (cache[language] ??= foldSearchText([userName, nameTranslations?.[language], name, brand].join(' ')));
 }
 
+function getCombinedSearchText(products: UserData['products'], language: InterfaceLanguage): string {
+  const cache = getSearchTextCache(products);
+  return (cache[language] ??= Object.values(products)
+    .map((product) => getSearchText(product, language))
+    .join(' '));
+}
+
 /** Matches a whole or partial code in any spelling: GTIN-14, EAN-13, UPC-A or UPC-E. */
-function createBarcodeFilter(query: string): (barcode: string) => boolean {
+function createBarcodeFilter(query: string): ((barcode: string) => boolean) | undefined {
   const digits = removeBarcodeSeparators(query);
-  if (!/^\d+$/.test(digits)) return () => false;
+  if (!/^\d+$/.test(digits)) return undefined;
   const queriedKey = parseBarcode(digits);
   return (barcode) =>
     barcode === queriedKey || `0${barcode}`.includes(digits) || Boolean(compressToUpcE(barcode)?.includes(digits));
@@ -42,9 +54,12 @@ export function createScanFilter({ query, type }: FilterCriteria, language: Inte
   const words = foldSearchText(query).split(/\s+/).filter(Boolean);
   if (words.length === 0 && !type) return undefined;
   const matchesBarcode = createBarcodeFilter(query);
-  return (barcode, product) => {
-    if (!product) return !type && matchesBarcode(barcode);
-    if (type && getProductType(product) !== type) return false;
-    return words.every((word) => getSearchText(product, language).includes(word)) || matchesBarcode(barcode);
+  const hasAllWords = (text: string): boolean => words.every((word) => text.includes(word));
+  return {
+    matchesProduct: (barcode, product) => {
+      if (type && (!product || getProductType(product) !== type)) return false;
+      return Boolean((product && hasAllWords(getSearchText(product, language))) || matchesBarcode?.(barcode));
+    },
+    canMatchAny: (products) => matchesBarcode !== undefined || hasAllWords(getCombinedSearchText(products, language)),
   };
 }

@@ -13,7 +13,8 @@ interface FilteredScans {
   entries: ScanEntry[];
   /** True while older scans have not been examined. */
   hasMore: boolean;
-  loadMore: () => void;
+  /** `undefined` while the range grows by itself, one step per frame. */
+  loadMore: (() => void) | undefined;
 }
 
 /**
@@ -31,10 +32,13 @@ export function useFilteredScans(filter: ScanFilter | undefined): FilteredScans 
   const rangeLength = range.filter === filter ? range.length : INITIAL_RANGE_LENGTH;
   const entries = useMemo(() => {
     const scansInRange = scans.slice(0, rangeLength);
-    return filter ? scansInRange.filter(({ barcode }) => filter(barcode, products?.[barcode])) : scansInRange;
+    return filter
+      ? scansInRange.filter(({ barcode }) => filter.matchesProduct(barcode, products?.[barcode]))
+      : scansInRange;
   }, [filter, products, rangeLength, scans]);
 
-  const hasMore = rangeLength < scans.length;
+  const hasMore =
+    rangeLength < scans.length && (entries.length > 0 || !filter || !products || filter.canMatchAny(products));
   const loadMore = useCallback(() => {
     if (hasMore) setRange({ filter, length: rangeLength * RANGE_GROWTH_FACTOR });
   }, [filter, hasMore, rangeLength]);
@@ -46,5 +50,5 @@ export function useFilteredScans(filter: ScanFilter | undefined): FilteredScans 
     return () => cancelAnimationFrame(frame);
   }, [loadMore, needsMoreMatches]);
 
-  return { entries, hasMore, loadMore };
+  return { entries, hasMore, loadMore: needsMoreMatches ? undefined : loadMore };
 }
