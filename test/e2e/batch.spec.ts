@@ -42,7 +42,7 @@ test('an allergen that arrives after the next pack vibrates, and stays in the su
   await expect(page.getByText('1 product not checked')).toBeVisible();
 
   await setOffline(false);
-  await expect(page.getByRole('alert')).toContainText('Crunchy spread – Contains: Peanuts');
+  await expect(page.getByRole('alert')).toContainText('Contains: Peanuts – Crunchy spread');
   await expect.poll(device.getVibrations).toEqual(['scan', 'scan', 'scan', 'alert']);
   await enterBarcode(page, PEANUT_BUTTER);
   await expect(getPanel(page, 'Crunchy spread')).toContainText('Contains: Peanuts');
@@ -115,3 +115,22 @@ test('the name given to a weighed label is offered for the next pack', async ({ 
   await expect(page.getByText('No packs scanned')).toBeVisible();
   await checkScreen(page, 'batch-empty');
 });
+
+test(
+  'the display stays on during a batch, until three minutes after the last read',
+  { tag: '@long' },
+  async ({ page }) => {
+    const device = await spyOnDevice(page);
+    await page.clock.install();
+    await openApp(page);
+    expect(await device.getWakeLockCount()).toBe(0);
+    await selectScanMode(page, 'Add to home');
+    await expect.poll(device.getWakeLockCount).toBe(1);
+    await page.clock.fastForward('03:00');
+    await expect.poll(device.getWakeLockCount).toBe(0);
+    await enterBarcode(page, PUDDING);
+    await expect.poll(device.getWakeLockCount).toBe(1);
+    await openTab(page, 'History');
+    await expect.poll(device.getWakeLockCount).toBe(0);
+  },
+);

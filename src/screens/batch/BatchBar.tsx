@@ -50,7 +50,7 @@ export function BatchBar({ mode, warningEntry, onDone }: Props): ReactElement {
             <AppText variant="label" color="danger">
               {t('scan.batch.warningCount', { count: warningCount })}
             </AppText>
-            <WarningLine barcode={warningEntry.barcode} shouldAnnounce />
+            <WarningLine barcode={warningEntry.barcode} shouldAnnounce numberOfLines={2} />
           </View>
         </View>
       )}

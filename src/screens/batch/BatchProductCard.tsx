@@ -42,6 +42,7 @@ export function BatchProductCard({
   const { barcode, product, name, score, alerts, hasWarning, lookupText, profileText } = batchProduct;
   return (
     <View role="group" aria-label={name} style={[styles.card, hasWarning && styles.warningCard]}>
+      <AlertMark result={alerts} />
       <View style={styles.header}>
         <Touchable onPress={() => onOpenProduct(barcode)} style={styles.identity}>
           {width / fontScale >= MIN_WIDTH_FOR_IMAGE && (
@@ -66,7 +67,6 @@ export function BatchProductCard({
           </Touchable>
         )}
       </View>
-      <AlertMark result={alerts} />
       {(lookupText ?? profileText) !== undefined && (
         <WrapRow>
           {lookupText !== undefined && (

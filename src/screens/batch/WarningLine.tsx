@@ -8,14 +8,19 @@ import { useBatchProduct } from './useBatchProduct';
 interface Props {
   barcode: string;
   shouldAnnounce?: boolean;
+  numberOfLines?: number;
 }
 
 /** Names a product that has a warning, and the cause. */
-export function WarningLine({ barcode, shouldAnnounce }: Props): ReactElement {
+export function WarningLine({ barcode, shouldAnnounce, numberOfLines }: Props): ReactElement {
   const { t } = useTranslation();
   const { name, alerts } = useBatchProduct(barcode);
   const cause = alerts?.matches.length ? describeAlert(alerts, t) : t('common.level.caution');
   const text = t('scan.batch.warning', { name, cause });
   useAnnouncement(shouldAnnounce ? text : undefined);
-  return <AppText variant="caption">{text}</AppText>;
+  return (
+    <AppText variant="caption" numberOfLines={numberOfLines}>
+      {text}
+    </AppText>
+  );
 }

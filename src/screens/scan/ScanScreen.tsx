@@ -11,6 +11,7 @@ import type { TabScreenProps } from '../../navigation/routes';
 import { PALETTES } from '../../theme/palette';
 import { SCAN_MODES } from '../../types/batchEntry';
 import { BatchBar } from '../batch/BatchBar';
+import { BatchWakeLock } from '../batch/BatchWakeLock';
 import { LatestReadCard } from '../batch/LatestReadCard';
 import { useLatestWarning } from '../batch/useLatestWarning';
 import { BarcodeCamera } from './BarcodeCamera';
@@ -79,6 +80,7 @@ export function ScanScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
       {status === 'granted' || status === 'checking' ? (
         <View style={styles.cameraScreen}>
           {isFocused && <StatusBar style="light" />}
+          {isVisible && mode !== 'check' && <BatchWakeLock latestEntryId={latestEntry?.id} />}
           <BarcodeCamera
             isActive={isVisible && status === 'granted'}
             isTorchOn={isTorchOn}
@@ -89,7 +91,7 @@ export function ScanScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
           <Viewfinder
             instruction={t(`scan.instructions.${mode}`)}
             status={isCameraReady ? decodingStatus : 'starting'}
-            isSweeping={isDecoding}
+            isSweeping={isDecoding && !hasAcceptedPackInView}
           />
           <CameraControls
             header={modeControls}

@@ -10,7 +10,7 @@ import { PALETTES, type Tone } from '../../theme/palette';
 import { usePalette } from '../../theme/PaletteContext';
 import { SweepLine } from './SweepLine';
 
-export type ViewfinderStatus = 'starting' | 'searching' | 'holding';
+type ViewfinderStatus = 'starting' | 'searching' | 'holding';
 
 interface Props {
   instruction: string;
@@ -64,7 +64,7 @@ export function Viewfinder({ instruction, status, isSweeping }: Props): ReactEle
       <View
         style={[
           styles.frame,
-          status === 'holding' && styles.holdingFrame,
+          status === 'searching' && styles.searchingFrame,
           { marginTop: frame.y, width: frame.width, height: frame.height },
         ]}
       >
@@ -93,7 +93,7 @@ const useStyles = defineStyles((palette) => ({
     borderColor: PALETTES.dark.textPrimary,
     borderRadius: RADII.sheet,
   },
-  holdingFrame: { borderColor: palette.primary.fill },
+  searchingFrame: { borderColor: palette.success.fill },
   instruction: { maxWidth: '100%', color: PALETTES.dark.textPrimary, textAlign: 'center' },
   chip: {
     flexDirection: 'row',

@@ -45,12 +45,16 @@ export async function setPageVisibility(page: Page, visibilityState: 'visible' |
   }, visibilityState);
 }
 
-/** Records vibrations and camera streams. Call it before the page loads. */
+/** Records vibrations, wake locks and camera streams. Call it before the page loads. */
 export async function spyOnDevice(page: Page, { cameraDelayMs = 0 } = {}) {
   await page.addInitScript((delayMs) => {
-    const log = (window.deviceLog = { vibrations: [], tracks: [] });
+    const log = (window.deviceLog = { vibrations: [], tracks: [], wakeLockCount: 0 });
     // expo-haptics uses one pulse for an impact and several for an error.
     navigator.vibrate = (pattern) => log.vibrations.push(pattern.length === 1 ? 'scan' : 'alert');
+    navigator.wakeLock.request = async () => {
+      log.wakeLockCount += 1;
+      return { release: () => (log.wakeLockCount -= 1) };
+    };
     const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
     navigator.mediaDevices.getUserMedia = async (constraints) => {
       await new Promise((resolve) => setTimeout(resolve, delayMs));
@@ -61,6 +65,7 @@ export async function spyOnDevice(page: Page, { cameraDelayMs = 0 } = {}) {
   }, cameraDelayMs);
   return {
     getVibrations: () => page.evaluate(() => window.deviceLog.vibrations),
+    getWakeLockCount: () => page.evaluate(() => window.deviceLog.wakeLockCount),
     getTrackStates: () => page.evaluate(() => window.deviceLog.tracks.map((track) => track.readyState)),
   };
 }
