@@ -3,7 +3,8 @@ import { enterBarcode, getButton, getVisibleText, openApp, openTab } from './sup
 import { checkScreen } from './support/checkScreen';
 import { expect, test } from './support/fixtures';
 import { getInventoryRow } from './support/inventoryActions';
-import { buildApiProduct, selectScanMode, spyOnDevice } from './support/scanActions';
+import { buildRecord } from './support/productRecords';
+import { selectScanMode, spyOnDevice } from './support/scanActions';
 
 const PUDDING = '4006381333931';
 const PEANUT_BUTTER = '3017620422003';
@@ -13,10 +14,10 @@ function getPanel(page: Page, name: string) {
 }
 
 test.beforeEach(({ productApi }) => {
-  productApi.addProduct(PUDDING, buildApiProduct('Rice pudding'));
+  productApi.addProduct(PUDDING, buildRecord('Rice pudding'));
   productApi.addProduct(
     PEANUT_BUTTER,
-    buildApiProduct('Crunchy spread', { ingredients_text: 'Peanuts, salt', allergens_tags: ['en:peanuts'] }),
+    buildRecord('Crunchy spread', { ingredients_text: 'Peanuts, salt', allergens_tags: ['en:peanuts'] }),
   );
 });
 

@@ -1,24 +1,19 @@
 import type { Page } from '@playwright/test';
+import { parseBarcode } from '../../src/utils/barcode';
 import { getButton } from './support/actions';
 import { test } from './support/cameraFixtures';
 import { expect } from './support/fixtures';
 import { getInventoryRow } from './support/inventoryActions';
-import { buildApiProduct, openAppWithoutCamera, selectScanMode, turnOnCamera } from './support/scanActions';
+import { buildRecord } from './support/productRecords';
+import { openAppWithoutCamera, selectScanMode, turnOnCamera } from './support/scanActions';
 
 const RATE_LIMIT = { requestCount: 15, windowMs: 60_000 };
 const LOOKUP_TIMEOUT_MS = 180_000;
 
-function appendCheckDigit(digits: string) {
-  const weightedSum = [...digits].reduce((sum, digit, index) => sum + Number(digit) * (index % 2 ? 3 : 1), 0);
-  return `${digits}${(10 - (weightedSum % 10)) % 10}`;
-}
-
-/** 28 products in 30 packs. */
-const PRODUCTS = Array.from({ length: 28 }, (_, index) => ({
-  barcode: appendCheckDigit(String(952_123_450_100 + index * 37)),
-  name: `Grocery ${101 + index}`,
-  packCount: index === 10 ? 3 : 1,
-}));
+/** 28 products in 30 packs. One of every ten consecutive numbers has a valid check digit. */
+const PRODUCTS = Array.from({ length: 280 }, (_, index) => parseBarcode(String(9_521_234_501_000 + index)))
+  .filter(Boolean)
+  .map((barcode, index) => ({ barcode, name: `Grocery ${101 + index}`, packCount: index === 10 ? 3 : 1 }));
 
 async function scanAllPacks(page: Page) {
   await selectScanMode(page, 'Add to home');
@@ -42,7 +37,7 @@ test.describe('one video of 30 packs, three of them identical and consecutive', 
   test.describe.configure({ timeout: 360_000 });
 
   test.beforeEach(async ({ page, camera, productApi }) => {
-    for (const { barcode, name } of PRODUCTS) productApi.addProduct(barcode, buildApiProduct(name));
+    for (const { barcode, name } of PRODUCTS) productApi.addProduct(barcode, buildRecord(name));
     const packScenes = PRODUCTS.flatMap(({ barcode, packCount }) =>
       Array.from({ length: packCount }, (_, packIndex) => [
         { symbols: [], seconds: packIndex > 0 ? 3 : 0.5 },

@@ -1,19 +1,14 @@
 import { getButton, getVisibleText, openApp, openTab } from './support/actions';
 import { test } from './support/cameraFixtures';
 import { expect } from './support/fixtures';
-import {
-  buildApiProduct,
-  openAppWithoutCamera,
-  selectScanMode,
-  spyOnDevice,
-  turnOnCamera,
-} from './support/scanActions';
+import { buildRecord } from './support/productRecords';
+import { openAppWithoutCamera, selectScanMode, spyOnDevice, turnOnCamera } from './support/scanActions';
 
 const EAN_13 = { bcid: 'ean13', text: '9521234543213' };
 const DATA_MATRIX = { bcid: 'gs1datamatrix', text: '(01)09521234543213(3103)001224(15)270205(10)42' };
 const HOLDING_STATUS = 'Scanned. Move this pack away';
 
-test.beforeEach(({ productApi }) => productApi.addProduct(EAN_13.text, buildApiProduct('Rice pudding')));
+test.beforeEach(({ productApi }) => productApi.addProduct(EAN_13.text, buildRecord('Rice pudding')));
 
 test('acceptance check 1: Known product, which does not reopen while it stays in view', async ({
   page,
@@ -79,7 +74,7 @@ test('a batch video of every format counts each pack once and ignores other code
     { bcid: 'qrcode', text: 'https://example.com/offer' },
     { bcid: 'code128', text: '5449000000996' },
   ];
-  for (const { barcode, name } of packs) productApi.addProduct(barcode, buildApiProduct(name));
+  for (const { barcode, name } of packs) productApi.addProduct(barcode, buildRecord(name));
   await camera.setVideo([
     { symbols: otherCodes, seconds: 2 },
     { symbols: [EAN_13, DATA_MATRIX], seconds: 3 },

@@ -1,16 +1,11 @@
 import { enterBarcode, getButton, getVisibleText, openApp, openTab } from './support/actions';
 import { checkScreen } from './support/checkScreen';
 import { expect, test } from './support/fixtures';
-import {
-  buildApiProduct,
-  openAppWithoutCamera,
-  setPageVisibility,
-  spyOnDevice,
-  turnOnCamera,
-} from './support/scanActions';
+import { buildRecord } from './support/productRecords';
+import { openAppWithoutCamera, setPageVisibility, spyOnDevice, turnOnCamera } from './support/scanActions';
 
 test('acceptance check 2: Invalid manual code', async ({ page, productApi }) => {
-  productApi.addProduct('036000291452', buildApiProduct('Rice pudding'));
+  productApi.addProduct('036000291452', buildRecord('Rice pudding'));
   await openApp(page);
   await enterBarcode(page, '036000291453');
   await expect(page.getByText('Check the number')).toBeVisible();
@@ -25,7 +20,7 @@ test('acceptance check 2: Invalid manual code', async ({ page, productApi }) => 
 });
 
 test('acceptance check 11: Camera denied', async ({ page, context, productApi }) => {
-  productApi.addProduct('4006381333931', buildApiProduct('Rice pudding'));
+  productApi.addProduct('4006381333931', buildRecord('Rice pudding'));
   // Chromium denies every permission that a grant does not list.
   await context.clearPermissions();
   await context.grantPermissions([]);

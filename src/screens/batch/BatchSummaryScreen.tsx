@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual, useStore } from 'react-redux';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { RecycledList } from '../../components/RecycledList';
 import { Screen } from '../../components/Screen';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -64,9 +64,8 @@ export function BatchSummaryScreen({ navigation }: RootScreenProps<'BatchSummary
         />
       ) : (
         <>
-          <FlashList
+          <RecycledList
             data={rows}
-            keyExtractor={(row) => row.key}
             renderItem={({ item: row }) => (
               <View style={styles.row}>
                 <BatchSummaryRow row={row} today={today} onOpenProduct={openProduct} onNameProduct={setEditedBarcode} />

@@ -3,25 +3,6 @@ import { getButton, openApp } from './actions';
 
 type ModeName = 'Check' | 'Add to home' | 'Use up';
 
-/** A complete record without a score factor, in the form of the API. */
-export function buildApiProduct(name: string, overrides: object = {}) {
-  return {
-    product_name: name,
-    lang: 'en',
-    ingredients_text: 'Water, rice',
-    nutriments: {
-      'energy-kcal_100g': 90,
-      fat_100g: 1,
-      'saturated-fat_100g': 0.2,
-      sugars_100g: 2,
-      salt_100g: 0.1,
-      proteins_100g: 2,
-      fiber_100g: 1,
-    },
-    ...overrides,
-  };
-}
-
 export async function selectScanMode(page: Page, name: ModeName) {
   await page.getByRole('radio', { name, exact: true }).click();
 }
