@@ -58,6 +58,21 @@ test('an empty history leads to Scan, and each new scan appears at the top', asy
   await expect(getRows(page)).toHaveText([/9520000100025/, /9520000100018/]);
 });
 
+test('a history that is still loading never appears empty', async ({ page }) => {
+  await seedHistory(page, PRODUCTS, 2500);
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.goto('/');
+  await expect(async () => {
+    await page.clock.runFor(2);
+    expect(await page.getByRole('tab').count()).toBe(4);
+  }).toPass({ intervals: [100] });
+  await openTab(page, 'History');
+  await expect(getVisibleText(page, 'Loading…')).toBeVisible();
+  await page.clock.resume();
+  await expect(getRows(page).first()).toBeVisible();
+});
+
 test('rows show the status, the alerts and the score under the current profile', async ({ page }) => {
   await openHistory(page, { settings: { allergens: ['nuts', 'peanuts'] } });
   await expect(getButton(page, /^Crème brûlée.*23 Dec 2026.*Score 100 out of 100, Good/)).toBeVisible();
@@ -97,6 +112,8 @@ test('search and the type filter narrow the list', async ({ page }) => {
 
 test('a scan is deleted by a swipe or a button, with undo', async ({ page }) => {
   await openHistory(page);
+  await getButton(page, /^Hand soap/).click();
+  await getButton(page, 'Back').click();
   await swipeLeft(page, getButton(page, /^Crème/), 30);
   await swipeLeft(page, getButton(page, /^Hand soap/), 220);
   await expect(getRows(page)).toHaveCount(5);

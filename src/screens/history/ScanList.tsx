@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
-import { SEARCHABLE_LIST_PROPS } from '../../components/searchableListProps';
+import { RecycledList } from '../../components/RecycledList';
 import { useShowSnackbar } from '../../components/SnackbarHost';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -57,11 +57,9 @@ export function ScanList({ filter, mode, selectedBarcodes, onPressProduct, onCle
     />
   );
   return (
-    <FlashList
+    <RecycledList
       ref={listRef}
       data={entries}
-      // FlashList renders cells in the order of their keys' creation, so id keys would put a new scan last in focus order.
-      keyExtractor={(_entry, index) => String(index)}
       renderItem={({ item: entry }) => {
         const isSelected = selectedBarcodes.includes(entry.barcode);
         return (
@@ -79,7 +77,6 @@ export function ScanList({ filter, mode, selectedBarcodes, onPressProduct, onCle
       ListFooterComponent={isLoading ? <LoadingIndicator /> : null}
       onEndReached={loadMore}
       onEndReachedThreshold={3}
-      {...SEARCHABLE_LIST_PROPS}
       contentContainerStyle={{ paddingBottom: mode === 'compare' ? 0 : bottomInset + SPACING.rowGap }}
     />
   );

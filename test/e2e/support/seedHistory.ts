@@ -4,6 +4,8 @@ import { encodeChunk, encodeRoot } from '../../../src/store/persistence/valueFor
 import type { Product } from '../../../src/types/product';
 import { DEFAULT_SETTINGS, type Settings } from '../../../src/types/settings';
 
+const SCANS_PER_CHUNK = 500;
+
 /** Stores `scanCount` scans that cycle through `products`, newest first, before the first page load. */
 export async function seedHistory(
   page: Page,
@@ -18,17 +20,30 @@ export async function seedHistory(
     profileAtScan: 'none',
     level: 'unknown',
   }));
-  const [productsKey, scansKey] = [formatKey('products', 1), formatKey('scans', 2)];
-  const chunkKeys = { products: [productsKey], scans: [scansKey], inventory: [], shoppingLines: [], batch: [] };
+  const productsKey = formatKey('products', 1);
+  const scanChunks = Array.from({ length: Math.ceil(scanCount / SCANS_PER_CHUNK) }, (_, index) => [
+    formatKey('scans', index + 2),
+    encodeChunk(scans.slice(index * SCANS_PER_CHUNK, (index + 1) * SCANS_PER_CHUNK)),
+  ]);
+  const chunkKeys = {
+    products: [productsKey],
+    scans: scanChunks.map(([key]) => key),
+    inventory: [],
+    shoppingLines: [],
+    batch: [],
+  };
   const settings = { ...DEFAULT_SETTINGS, disclaimerAccepted: true, ...overrides };
   await page.addInitScript(
     (values) => {
       if (localStorage.length === 0) Object.entries(values).forEach(([key, value]) => localStorage.setItem(key, value));
     },
     {
-      [formatKey('root', 0)]: encodeRoot({ settings }, { chunkKeys, firstLogSequence: 3, keptAsideKeys: [] }),
+      [formatKey('root', 0)]: encodeRoot(
+        { settings },
+        { chunkKeys, firstLogSequence: scanChunks.length + 2, keptAsideKeys: [] },
+      ),
       [productsKey]: encodeChunk(products),
-      [scansKey]: encodeChunk(scans),
+      ...Object.fromEntries(scanChunks),
     },
   );
 }
