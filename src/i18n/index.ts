@@ -1,9 +1,10 @@
 // Hermes does not implement Intl.PluralRules, which i18next requires.
 import 'intl-pluralrules';
-import { createInstance } from 'i18next';
+import { createInstance, type BackendModule, type FormatterModule, type ResourceKey } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import type { InterfaceLanguage } from '../types/language';
-import { en } from './locales/en';
+import { getFormatters } from './formatters';
+import type { en } from './locales/en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -11,16 +12,46 @@ declare module 'i18next' {
   }
 }
 
+/** `require` defers the evaluation of a language until it is selected. */
+const LOCALE_LOADERS: Record<InterfaceLanguage, () => ResourceKey> = {
+  en: () => require('./locales/en').en,
+  de: () => require('./locales/de').de,
+  es: () => require('./locales/en').en,
+  fr: () => require('./locales/en').en,
+  it: () => require('./locales/en').en,
+  pl: () => require('./locales/en').en,
+  tr: () => require('./locales/en').en,
+};
+
+/** Calls back synchronously, so `t` returns the new language as soon as `changeLanguage` returns. */
+const bundleBackend: BackendModule = {
+  type: 'backend',
+  init: () => undefined,
+  read: (language, _namespace, callback) => callback(null, LOCALE_LOADERS[language as InterfaceLanguage]()),
+};
+
+/** Formats every numeric placeholder value in the active language. Texts use no named formats. */
+const numberFormatter: FormatterModule = {
+  type: 'formatter',
+  init: () => undefined,
+  add: () => undefined,
+  addCached: () => undefined,
+  format: (value) => (typeof value === 'number' ? getFormatters(getLanguage()).formatNumber(value) : value),
+};
+
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
-  lng: 'en',
-  fallbackLng: 'en',
-  initAsync: false,
-  resources: { en: { translation: en } },
-  // Text components and notifications render strings literally, so HTML escaping would be visible.
-  interpolation: { escapeValue: false },
-});
+void i18n
+  .use(bundleBackend)
+  .use(numberFormatter)
+  .use(initReactI18next)
+  .init({
+    lng: 'en',
+    fallbackLng: 'en',
+    initAsync: false,
+    // Text components and notifications render strings literally, so HTML escaping would be visible.
+    interpolation: { escapeValue: false, alwaysFormat: true },
+  });
 
 export function getLanguage(): InterfaceLanguage {
   return i18n.language as InterfaceLanguage;
