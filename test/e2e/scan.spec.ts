@@ -62,7 +62,7 @@ test('the camera starts on request, and stops on another tab and in the backgrou
   await expect.poll(device.getTrackStates).not.toContain('live');
 });
 
-test('a camera that opens after the user has left the tab is released', async ({ page }) => {
+test('a camera that opens after the user has left the tab is released', { tag: '@long' }, async ({ page }) => {
   const device = await spyOnDevice(page, { cameraDelayMs: 1000 });
   await openApp(page);
   await page.locator('video').waitFor();
