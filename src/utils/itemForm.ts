@@ -88,15 +88,17 @@ export interface ItemFormSource {
   group?: InventoryGroup;
   barcode?: string;
   productName?: string;
+  /** The date that the scanned code carries, for a new item. */
+  expiryDate?: string;
 }
 
-export function getInitialValues({ item, group, productName }: ItemFormSource): ItemFormValues {
+export function getInitialValues({ item, group, productName, expiryDate }: ItemFormSource): ItemFormValues {
   return {
     name: group?.name || (productName ?? ''),
     quantity: String(item?.quantity ?? 1),
     unit: group?.unit ?? DEFAULT_UNIT,
     lowStockThreshold: String(group?.threshold ?? ''),
-    expiryDate: item?.expiryDate ?? '',
+    expiryDate: (item ? item.expiryDate : expiryDate) ?? '',
     warrantyEndDate: item?.warrantyEndDate ?? '',
     reminderLeadDays: String((item ?? group?.items[0])?.reminderLeadDays ?? DEFAULT_REMINDER_LEAD_DAYS),
     notes: item?.notes ?? '',

@@ -11,12 +11,17 @@ import { ItemForm } from './ItemForm';
 
 export function InventoryItemScreen({ navigation, route }: RootScreenProps<'InventoryItem'>): ReactElement {
   const { t } = useTranslation();
-  const { itemId } = route.params;
+  const { itemId, expiryDate } = route.params;
   const item = useAppSelector((state) => selectItem(state, itemId));
   const groupKey = item ? getGroupKey(item) : route.params.barcode;
   const group = useAppSelector((state) => (groupKey === undefined ? undefined : selectGroup(state, groupKey)));
   // A snapshot, so that saving or deleting does not change the form while it slides away.
-  const [source, setSource] = useState<ItemFormSource>({ item, group, barcode: item?.barcode ?? route.params.barcode });
+  const [source, setSource] = useState<ItemFormSource>({
+    item,
+    group,
+    expiryDate,
+    barcode: item?.barcode ?? route.params.barcode,
+  });
 
   function openProduct(barcode: string): void {
     navigation.popTo('Tabs', {
