@@ -9,6 +9,9 @@ export interface Formatters {
   formatNumber(value: number): string;
 }
 
+/** Smaller integers have no separator: texts quote them as input limits, and the quantity field rejects "9,999". */
+const MIN_GROUPED_INTEGER = 10_000;
+
 const formattersByLanguage = new Map<InterfaceLanguage, Formatters>();
 
 function createFormatters(language: InterfaceLanguage): Formatters {
@@ -26,7 +29,8 @@ function createFormatters(language: InterfaceLanguage): Formatters {
   return {
     formatDate: (isoValue) => dateFormat.format(getLocalTimeAsUtc(isoValue)),
     formatDateTime: (timestamp) => dateTimeFormat.format(getLocalTimeAsUtc(timestamp)),
-    formatNumber: (value) => numberFormat.format(value),
+    formatNumber: (value) =>
+      Number.isInteger(value) && Math.abs(value) < MIN_GROUPED_INTEGER ? String(value) : numberFormat.format(value),
   };
 }
 
