@@ -16,11 +16,11 @@ declare module 'i18next' {
 const LOCALE_LOADERS: Record<InterfaceLanguage, () => ResourceKey> = {
   en: () => require('./locales/en').en,
   de: () => require('./locales/de').de,
-  es: () => require('./locales/en').en,
-  fr: () => require('./locales/en').en,
-  it: () => require('./locales/en').en,
-  pl: () => require('./locales/en').en,
-  tr: () => require('./locales/en').en,
+  es: () => require('./locales/es').es,
+  fr: () => require('./locales/fr').fr,
+  it: () => require('./locales/it').it,
+  pl: () => require('./locales/pl').pl,
+  tr: () => require('./locales/tr').tr,
 };
 
 /** Calls back synchronously, so `t` returns the new language as soon as `changeLanguage` returns. */
