@@ -10,11 +10,17 @@ export type ListStatus = 'readable' | 'tagged' | 'unreadable' | 'absent';
 const MINIMUM_KNOWN_WORD_SHARE = 0.08;
 /** Higher for a text declared in another language, which shares some words ("salt", "olej") by coincidence. */
 const MINIMUM_KNOWN_WORD_SHARE_IF_FOREIGN = 0.25;
-const MINIMUM_RECOGNIZED_TAG_SHARE = 0.5;
+/** This many distinct common words of one label language show that a multilingual text has a list in it. */
+const CONCLUSIVE_WORD_COUNT = 5;
+/** About half of the ingredients, because a recognised ingredient also adds its parents' tags. */
+const MINIMUM_RECOGNIZED_TAG_SHARE = 0.6;
+const ADDITIVE_TAG = /^en:e\d/;
+const NON_LATIN_WORD = /^[\u0370-\uffff]{3}/;
 const RECOGNIZED_TAG = /^en:[a-z0-9-]+$/;
 const REPEATED_LETTER = /^([a-z])\1*$/;
 
 const neutralWords = new Set(readability.words.join(' ').split(' '));
+const foreignWords = new Set(readability.foreignWords.join(' ').split(' '));
 
 function listWords({ tokens }: TokenizedText): string[] {
   return tokens.filter((token) => !token.isNumber).map((token) => token.word);
@@ -23,6 +29,17 @@ function listWords({ tokens }: TokenizedText): string[] {
 function isPlaceholder(source: TokenizedText): boolean {
   const phrase = listWords(source).join(' ');
   return phrase === '' || readability.placeholders.includes(phrase) || (phrase !== 'e' && REPEATED_LETTER.test(phrase));
+}
+
+/** Whether the text is in another language, whatever it declares: Swedish "mjölk, salt" must not pass as English. */
+function isInForeignLanguage(source: TokenizedText): boolean {
+  const words = [...new Set(listWords(source))];
+  const foreignWordCount = words.filter((word) => foreignWords.has(word) || NON_LATIN_WORD.test(word)).length;
+  if (foreignWordCount === 0) return false;
+  const requiredCount = Math.min(foreignWordCount + 1, CONCLUSIVE_WORD_COUNT);
+  return LABEL_LANGUAGES.every(
+    (language) => words.filter((word) => getWordLanguages(word)?.includes(language)).length < requiredCount,
+  );
 }
 
 function isReadable({ tokens, language }: TokenizedText, matchCount: number): boolean {
@@ -42,10 +59,12 @@ function isReadable({ tokens, language }: TokenizedText, matchCount: number): bo
  * is not a copy of the text (a parent or a translation) shows that it recognised something.
  */
 function hasCoveringTags({ ingredientTags }: Product, texts: readonly TokenizedText[]): boolean {
-  const recognizedTags = ingredientTags.filter((tag) => RECOGNIZED_TAG.test(tag));
+  // E-numbers are recognised in any language, so they do not show that the other ingredients were.
+  const foodTags = ingredientTags.filter((tag) => !ADDITIVE_TAG.test(tag));
+  const recognizedTags = foodTags.filter((tag) => RECOGNIZED_TAG.test(tag));
   const words = new Set(texts.flatMap(({ tokens }) => tokens.map((token) => token.word)));
   return (
-    recognizedTags.length >= ingredientTags.length * MINIMUM_RECOGNIZED_TAG_SHARE &&
+    recognizedTags.length >= foodTags.length * MINIMUM_RECOGNIZED_TAG_SHARE &&
     recognizedTags.some((tag) =>
       tag
         .slice('en:'.length)
@@ -65,7 +84,8 @@ export function assessIngredientList(
   countMatches: (source: TokenizedText) => number,
 ): ListStatus {
   const lists = texts.filter((source) => !isPlaceholder(source));
-  if (lists.some((source) => isReadable(source, 0) || isReadable(source, countMatches(source)))) return 'readable';
+  const candidates = lists.filter((source) => !isInForeignLanguage(source));
+  if (candidates.some((source) => isReadable(source, 0) || isReadable(source, countMatches(source)))) return 'readable';
   if (lists.length === 0 && texts.length > 0) return 'absent';
   if (hasCoveringTags(product, lists)) return 'tagged';
   return lists.length > 0 ? 'unreadable' : 'absent';

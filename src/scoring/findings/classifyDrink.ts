@@ -1,11 +1,13 @@
 import type { NutrimentKey, Nutriments, Product } from '../../types/product';
 import { getNutriments, getProductType } from '../../utils/productFields';
 import { createMatcher } from '../matcher/createMatcher';
-import type { TokenizedText } from '../matcher/tokenize';
+import { Boundary, type TokenizedText } from '../matcher/tokenize';
 import { getNutritionBasis } from '../nutritionThresholds';
 import drinkVocabulary from '../ruleTable/vocabulary/alcoholicDrink.json';
 import { SCORE_RULES } from '../scoreRules';
 import { hasUsableList, type Evidence } from './collectEvidence';
+import { conceptMatcher } from './conceptMatcher';
+import { findDeclaredStrength } from './findDeclaredStrength';
 
 /** Grams per 100 g that no drink exceeds; cream and egg liqueurs stay below them. */
 const DRINK_MAXIMUMS: Nutriments = { fat: 20, protein: 8, salt: 1.5, fibre: 4 };
@@ -13,6 +15,8 @@ const DRINK_MAXIMUMS: Nutriments = { fat: 20, protein: 8, salt: 1.5, fibre: 4 };
 const READY_TO_DRINK_MAXIMUMS: Nutriments = { ...DRINK_MAXIMUMS, energyKcal: 150, sugars: 30 };
 /** Separates beer, wine and spirits from bread and other foods made of the same grain or fruit. */
 const FERMENTED_DRINK_MAXIMUMS: Nutriments = { fat: 1, protein: 2, salt: 0.3 };
+/** A wine lists grapes and a preservative; a biscuit named "Bourbon" lists more. */
+const MAXIMUM_FERMENTED_LIST_TOKENS = 6;
 const ZERO_PERCENT = /(^|[^\d.,])0[.,]0($|\D)|(^|[^\d.,])0 ?% ?(alc|alk|vol)/i;
 
 const alcoholFreeMatcher = createMatcher({ alcoholFree: { terms: drinkVocabulary.alcoholicDrink.qualifiers } });
@@ -34,21 +38,41 @@ function isDeclaredAlcoholFree({ categories, names, texts }: Evidence, listsAlco
   return [names, ...(listsAlcohol ? [] : texts)].some(mentionsAlcoholFree);
 }
 
+/** Whether a name is nothing but a drink ("Vin rouge", unlike "Coq au vin") and the rest of the record agrees. */
+function isPlainlyNamedDrink(evidence: Evidence, listsAlcohol: boolean): boolean {
+  const { product, names, texts, listed, categories } = evidence;
+  if ([...categories].some((category) => category !== 'drink')) return false;
+  const startsName = (index: number): boolean =>
+    (names.tokens[index]?.boundary ?? Boundary.sentence) === Boundary.sentence;
+  const isWholeName = conceptMatcher
+    .findMatches(names)
+    .some(
+      (match) => match.concept === 'alcoholicDrink' && startsName(match.firstToken) && startsName(match.lastToken + 1),
+    );
+  if (!isWholeName) return false;
+  if (!hasUsableList(evidence)) return getNutriments(product).energyKcal !== undefined;
+  const isShortList = texts.some(({ tokens }) => tokens.length <= MAXIMUM_FERMENTED_LIST_TOKENS);
+  return listsAlcohol || (isShortList && listed.has('fermentationInput'));
+}
+
 /** Over the rule table's percentage, or an alcoholic drink by category that the rest of the record does not contradict. */
 export function isAlcoholicProduct(evidence: Evidence): boolean {
   const { product, categories, listed, listedDirectly, listedFirst, named, listStatus } = evidence;
   const { alcoholPercent } = product;
   // Zero is not decisive, because editors also enter it for "unknown".
-  if (alcoholPercent) return alcoholPercent > SCORE_RULES.alcoholicAbovePercent;
+  const strength = alcoholPercent || findDeclaredStrength(evidence);
+  if (strength) return strength > SCORE_RULES.alcoholicAbovePercent;
 
+  const listsAlcohol = listed.has('ethanol') || listed.has('alcoholicDrink');
   const isNamedAsDrink = named.has('alcoholicDrink');
   const isDescribedAsDrink = isNamedAsDrink && (listedDirectly.has('hops') || listedFirst.has('alcoholicDrink'));
   // A typed label has no category, so its name and ingredients together stand in for one.
   const isUncategorizedDrink =
-    product.categories.length === 0 && getProductType(product) === 'food' && isDescribedAsDrink;
+    getProductType(product) === 'food' &&
+    ((product.categories.length === 0 && isDescribedAsDrink) ||
+      (isNamedAsDrink && isPlainlyNamedDrink(evidence, listsAlcohol)));
   if (!categories.has('alcoholicDrink') && !isUncategorizedDrink) return false;
 
-  const listsAlcohol = listed.has('ethanol') || listed.has('alcoholicDrink');
   if (isDeclaredAlcoholFree(evidence, listsAlcohol) || exceedsAny(product, DRINK_MAXIMUMS)) return false;
   if (categories.has('solidFood')) return isDescribedAsDrink;
   if (listsAlcohol) return true;
