@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { detectAllergens } from '../../src/scoring/allergens/detectAllergens';
 import { ALLERGENS } from '../../src/types/allergen';
 import { buildProduct } from '../fakes/buildProduct';

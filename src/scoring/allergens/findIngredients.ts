@@ -3,9 +3,11 @@ import type { Product } from '../../types/product';
 import { memoizeByReference } from '../../utils/memoizeByReference';
 import type { Match } from '../matcher/createMatcher';
 import { getLabelTexts } from '../matcher/getLabelTexts';
-import { Boundary, tokenize, type TokenizedText } from '../matcher/tokenize';
+import { tokenize, type TokenizedText } from '../matcher/tokenize';
+import { findMisspelledConcepts } from './findMisspelledConcepts';
 import { findTraceTokens } from './findTraceTokens';
 import { INGREDIENT_CONCEPTS, ingredientMatcher } from './ingredientVocabulary';
+import { isUnexplained } from './isUnexplained';
 
 interface IngredientFindings {
   /** Every concept found, and the parents of each. */
@@ -32,19 +34,6 @@ export function getMatchPresence(source: TokenizedText, match: Match): Presence 
   return findTraceTokens(source).has(match.firstToken) ? 'mayContain' : 'contains';
 }
 
-/** Whether `match` is a whole ingredient, with neither a describing word nor a list of its own components. */
-function isUnexplained({ tokens }: TokenizedText, { firstToken, lastToken }: Match): boolean {
-  const token = tokens[firstToken];
-  if (!token || (token.boundary < Boundary.line && !tokens[firstToken - 1]?.isNumber)) return false;
-  let nextIndex = lastToken + 1;
-  while (tokens[nextIndex]?.isNumber) nextIndex += 1;
-  const nextToken = tokens[nextIndex];
-  return (
-    !nextToken ||
-    (nextToken.boundary >= Boundary.item && nextToken.boundary !== Boundary.colon && nextToken.depth <= token.depth)
-  );
-}
-
 /** Combines the allergen tags, the trace tags, every ingredient list and the ingredient tags of `product`. */
 export const findIngredients = memoizeByReference((product: Product): IngredientFindings => {
   const presenceByConcept = new Map<string, Presence>();
@@ -66,6 +55,7 @@ export const findIngredients = memoizeByReference((product: Product): Ingredient
       else if (isUnexplained(source, match)) addFinding(match.concept, 'mayContain');
       namedConcepts.add(match.concept);
     }
+    for (const concept of findMisspelledConcepts(source)) addFinding(concept, 'mayContain');
   }
   for (const { concept } of ingredientMatcher.findMatches(tokenizeTags(product.allergenTags)))
     addFinding(concept, 'contains');

@@ -1,5 +1,6 @@
 import { memoizeByReference } from '../../utils/memoizeByReference';
 import { createMatcher, type Match } from '../matcher/createMatcher';
+import { findNegations } from '../matcher/negation';
 import { Boundary, type Token, type TokenizedText } from '../matcher/tokenize';
 import statements from '../ruleTable/allergens/statements.json';
 
@@ -16,11 +17,11 @@ function startsSentence(tokens: readonly Token[], index: number): boolean {
   return tokens[index]?.boundary === Boundary.sentence && !isAbbreviation;
 }
 
-/** The first token that a verb-final statement covers: its whole sentence if short and not the first, else its item. */
-function findStatementStart(tokens: readonly Token[], { firstToken }: Match): number {
+/** The first token that a verb-final statement covers: its whole clause if short and not the first, else its item. */
+function findStatementStart(tokens: readonly Token[], markers: Map<number, Match>, { firstToken }: Match): number {
   let itemStart: number | undefined;
   for (let index = firstToken; index >= Math.max(0, firstToken - MAXIMUM_PRECEDING_TOKENS); index -= 1) {
-    if (index > 0 && startsSentence(tokens, index)) return index;
+    if ((index > 0 && startsSentence(tokens, index)) || markers.get(index - 1)?.concept === 'declaration') return index;
     if ((tokens[index]?.boundary ?? 0) >= Boundary.line) itemStart ??= index;
   }
   return itemStart ?? firstToken;
@@ -33,7 +34,7 @@ function findStatementStart(tokens: readonly Token[], { firstToken }: Match): nu
 export const findTraceTokens = memoizeByReference((source: TokenizedText): ReadonlySet<number> => {
   const { tokens } = source;
   const markers = new Map(statementMatcher.findMatches(source).map((match) => [match.firstToken, match]));
-  const traceTokens = new Set<number>();
+  const traceTokens = new Set(findNegations(source).doubtedTokens);
   let statementDepth: number | undefined;
 
   tokens.forEach((token, index) => {
@@ -42,11 +43,13 @@ export const findTraceTokens = memoizeByReference((source: TokenizedText): Reado
     const endsStatement =
       startsSentence(tokens, index) ||
       token.depth < (statementDepth ?? 0) ||
+      marker?.concept === 'declaration' ||
       (marker?.concept === 'ingredientsFollow' && startsClause);
     if (endsStatement) statementDepth = undefined;
     if (marker?.concept === 'tracesFollow') statementDepth ??= token.depth;
     if (marker?.concept === 'tracesPrecede') {
-      for (let covered = findStatementStart(tokens, marker); covered < index; covered += 1) traceTokens.add(covered);
+      for (let covered = findStatementStart(tokens, markers, marker); covered < index; covered += 1)
+        traceTokens.add(covered);
     }
     if (statementDepth !== undefined) traceTokens.add(index);
   });
