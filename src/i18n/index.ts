@@ -12,7 +12,7 @@ declare module 'i18next' {
   }
 }
 
-/** `require` defers the evaluation of a language until it is selected. */
+/* eslint-disable @typescript-eslint/no-require-imports -- `require` defers evaluation and, unlike `import()`, is synchronous. */
 const LOCALE_LOADERS: Record<InterfaceLanguage, () => ResourceKey> = {
   en: () => require('./locales/en').en,
   de: () => require('./locales/de').de,
@@ -22,6 +22,7 @@ const LOCALE_LOADERS: Record<InterfaceLanguage, () => ResourceKey> = {
   pl: () => require('./locales/pl').pl,
   tr: () => require('./locales/tr').tr,
 };
+/* eslint-enable @typescript-eslint/no-require-imports */
 
 /** Calls back synchronously, so `t` returns the new language as soon as `changeLanguage` returns. */
 const bundleBackend: BackendModule = {
