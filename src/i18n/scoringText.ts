@@ -4,13 +4,7 @@ import type { InterfaceLanguage } from '../types/language';
 import type { RuleReference } from '../types/score';
 import { getAdditiveText, getCosmeticText } from './additiveText';
 import { getFormatters } from './formatters';
-import de from './scoring/de.json';
-import en from './scoring/en.json';
-import es from './scoring/es.json';
-import fr from './scoring/fr.json';
-import it from './scoring/it.json';
-import pl from './scoring/pl.json';
-import tr from './scoring/tr.json';
+import type englishTexts from './scoring/en.json';
 
 type IngredientReference = Extract<RuleReference, { kind: 'additive' | 'cosmetic' }>;
 
@@ -22,7 +16,16 @@ export interface ScoringText {
   source: { title: string; url?: string };
 }
 
-const TEXTS: Record<InterfaceLanguage, typeof en> = { en, de, es, fr, it, pl, tr };
+/** `require` defers the evaluation of a language until it is displayed. */
+const TEXT_LOADERS: Record<InterfaceLanguage, () => typeof englishTexts> = {
+  en: () => require('./scoring/en.json'),
+  de: () => require('./scoring/de.json'),
+  es: () => require('./scoring/es.json'),
+  fr: () => require('./scoring/fr.json'),
+  it: () => require('./scoring/it.json'),
+  pl: () => require('./scoring/pl.json'),
+  tr: () => require('./scoring/tr.json'),
+};
 
 /** Replaces each `{{name}}` in `template`. */
 function fillTemplate(template: string, values: Record<string, string | number>): string {
@@ -34,15 +37,15 @@ function joinSentences(...sentences: (string | undefined)[]): string {
 }
 
 function formatReason(rule: Exclude<RuleReference, IngredientReference>, language: InterfaceLanguage): string {
-  const texts = TEXTS[language];
+  const texts = TEXT_LOADERS[language]();
   switch (rule.kind) {
     case 'nutrition': {
       const { formatNumber } = getFormatters(language);
       const unit = rule.key === 'energyKcal' ? 'kcal' : 'g';
       return fillTemplate(texts.reasons[rule.key === 'fibre' ? 'fibre' : 'aboveThreshold'], {
-        amount: `${formatNumber(rule.amount)} ${unit}`,
-        threshold: `${formatNumber(rule.threshold)} ${unit}`,
-        basis: rule.basis === '100ml' ? '100 ml' : '100 g',
+        amount: `${formatNumber(rule.amount)}\u00a0${unit}`,
+        threshold: `${formatNumber(rule.threshold)}\u00a0${unit}`,
+        basis: rule.basis === '100ml' ? '100\u00a0ml' : '100\u00a0g',
       });
     }
     case 'keyword': {
@@ -67,7 +70,7 @@ export function getScoringText(
   language: InterfaceLanguage,
 ): ScoringText {
   const rule = 'rule' in subject ? subject.rule : subject;
-  const texts = TEXTS[language];
+  const texts = TEXT_LOADERS[language]();
   const ruleTableSource = { title: fillTemplate(texts.ruleTableSource, { version: RULE_TABLE_VERSION }) };
   if (rule.kind === 'additive' || rule.kind === 'cosmetic') {
     const text =

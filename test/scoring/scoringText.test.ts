@@ -29,10 +29,10 @@ test('the rule table names only known keywords and rules that have a text', () =
 
 test('localises the text, the numbers and the source of a factor', () => {
   const [factor] = computeScore(buildProduct({ nutriments: { sugars: 56.3 } }), 'none').factors;
-  expect(factor.reason).toBe('56.3 g per 100 g, above the threshold of 22.5 g.');
+  expect(factor.reason).toBe('56.3\u00a0g per 100\u00a0g, above the threshold of 22.5\u00a0g.');
   expect(getScoringText(factor, 'de')).toEqual({
     label: 'Viel Zucker',
-    reason: '56,3 g pro 100 g, über dem Schwellenwert von 22,5 g.',
+    reason: '56,3\u00a0g pro 100\u00a0g, über dem Schwellenwert von 22,5\u00a0g.',
     source: { title: `Shelfpeek-Regeltabelle, Version ${RULE_TABLE_VERSION}` },
   });
 });
