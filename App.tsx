@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import { Provider } from 'react-redux';
 import { AppShell } from './src/navigation/AppShell';
 import { createAppStore } from './src/store/createAppStore';
 import type { AppServices } from './src/types/appServices';
+import { memoizeByReference } from './src/utils/memoizeByReference';
 
 interface Props {
   services: AppServices;
@@ -13,10 +14,15 @@ interface Props {
   children?: ReactNode;
 }
 
+/**
+ * Android mounts the root again in the same JavaScript runtime when it recreates the activity. The workers of a second
+ * store would compete with those of the first for storage and the notification schedule.
+ */
+const getStore = memoizeByReference(createAppStore);
+
 export function App({ services, children }: Props): ReactElement {
-  const [store] = useState(() => createAppStore(services));
   return (
-    <Provider store={store}>
+    <Provider store={getStore(services)}>
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
