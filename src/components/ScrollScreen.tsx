@@ -13,6 +13,8 @@ interface Props extends ScreenProps {
 
 /** Leaves room for the hint or error below the focused field. */
 const FOCUSED_FIELD_MARGIN = 56;
+/** Without a footer, the submit button follows the field. The iOS number pad has no key that could replace it. */
+const INLINE_BUTTON_HEIGHT = 64;
 
 /** A header above a scrolling column of cards that stays clear of the tab bar and the keyboard. */
 export function ScrollScreen({ footer, children, ...screenProps }: Props): ReactElement {
@@ -23,7 +25,7 @@ export function ScrollScreen({ footer, children, ...screenProps }: Props): React
     <Screen {...screenProps}>
       <KeyboardAwareScrollView
         tabIndex={0}
-        bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+        bottomOffset={(footer ? footerHeight : INLINE_BUTTON_HEIGHT) + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
       >

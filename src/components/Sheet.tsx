@@ -1,7 +1,7 @@
 import { BottomSheetModal, BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { useCallback, useContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles } from '../theme/defineStyles';
@@ -14,7 +14,7 @@ import { RegisterSheetContext } from './SheetHost';
 interface Props {
   title: string;
   onClose: () => void;
-  /** When true, closing asks before it discards the input. */
+  /** Set by forms. When true, closing asks before it discards the input. */
   hasUnsavedChanges?: boolean;
   /** Rendered in a portal outside the navigators, so navigation hooks are unavailable in it. */
   children: ReactNode;
@@ -24,7 +24,7 @@ interface Props {
  * A bottom sheet; open while mounted. The portal delivers props one render late, which moves the caret of a controlled
  * input: keep the input's state in a component inside `children`, or pass `defaultValue`.
  */
-export function Sheet({ title, onClose, hasUnsavedChanges = false, children }: Props): ReactElement {
+export function Sheet({ title, onClose, hasUnsavedChanges, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const safeAreaInsets = useSafeAreaInsets();
@@ -33,12 +33,8 @@ export function Sheet({ title, onClose, hasUnsavedChanges = false, children }: P
   const closeHandlerRef = useRef<() => void>(undefined);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  // The library reports a dismissal after unmounting too, when `onClose` could close the next sheet.
   useEffect(() => {
     closeHandlerRef.current = hasUnsavedChanges ? () => setIsConfirming(true) : onClose;
-    return () => {
-      closeHandlerRef.current = undefined;
-    };
   });
   const requestClose = useCallback(() => {
     closeHandlerRef.current?.();
@@ -46,9 +42,20 @@ export function Sheet({ title, onClose, hasUnsavedChanges = false, children }: P
   }, []);
 
   useEffect(() => {
-    modalRef.current?.present();
-    return registerSheet();
-  }, [registerSheet]);
+    const modal = modalRef.current;
+    // The sheet rises above the keyboard only for its own inputs.
+    Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      // The portal outlives this component, so `onClose` could close the next sheet. A drag can also cancel the closing
+      // animation, after which the backdrop and the close button must still work.
+      closeHandlerRef.current = () => modal?.dismiss();
+      // Without this call, the library keeps a sheet whose opening animation has not started.
+      modal?.dismiss();
+    };
+  }, []);
+
+  useEffect(() => registerSheet(), [registerSheet]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
@@ -73,6 +80,8 @@ export function Sheet({ title, onClose, hasUnsavedChanges = false, children }: P
         accessibilityLabel={null}
         topInset={safeAreaInsets.top + 12}
         enablePanDownToClose={!hasUnsavedChanges}
+        // A form is dragged by its handle only, since the gesture would compete with the wheel picker on iOS.
+        enableContentPanningGesture={hasUnsavedChanges === undefined}
         keyboardBlurBehavior="restore"
         handleComponent={SheetHandle}
         backgroundComponent={SheetBackground}

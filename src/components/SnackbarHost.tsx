@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -30,9 +31,10 @@ export function useShowSnackbar(): (snackbar: Snackbar) => void {
 
 export function SnackbarHost({ children }: Props): ReactElement {
   const styles = useStyles();
-  const safeAreaInsets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, keyboardHeight);
   const [snackbar, setSnackbar] = useState<Snackbar>();
-  useAnnouncement(snackbar?.message);
+  useAnnouncement(snackbar?.message, { isUrgent: true });
 
   useEffect(() => {
     if (!snackbar) return undefined;
@@ -48,7 +50,7 @@ export function SnackbarHost({ children }: Props): ReactElement {
   return (
     <ShowSnackbarContext value={setSnackbar}>
       {children}
-      <View role="status" style={[styles.region, { bottom: safeAreaInsets.bottom + BOTTOM_OFFSET }]}>
+      <View role="status" style={[styles.region, { bottom: bottomInset + BOTTOM_OFFSET }]}>
         {snackbar && (
           <Animated.View
             entering={FadeIn.duration(FADE_DURATION_MS)}
