@@ -1,6 +1,6 @@
 import { BlurView } from 'expo-blur';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { defineStyles } from '../theme/defineStyles';
 import { RADII } from '../theme/metrics';
 import { usePalette } from '../theme/PaletteContext';
@@ -27,5 +27,6 @@ const useStyles = defineStyles((palette) => ({
     borderRadius: RADII.tabBar,
     boxShadow: '0 6px 20px rgba(12,6,26,0.16)',
   },
-  overlay: { flex: 1, backgroundColor: palette.translucentSurface },
+  // Android blurs only a BlurTargetView, so text would show through a translucent surface.
+  overlay: { flex: 1, backgroundColor: Platform.OS === 'android' ? palette.surface : palette.translucentSurface },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { describeScore } from '../i18n/describeScore';
 import { RADII } from '../theme/metrics';
 import { usePalette } from '../theme/PaletteContext';
@@ -19,19 +19,20 @@ export function ScoreBadge({ summary }: Props): ReactElement {
   const isPartial = summary.isPartial && summary.score !== null;
   return (
     <View
-      accessible
+      // TalkBack leaves an `accessible` child out of the name of the row that contains it.
+      accessible={Platform.OS !== 'android'}
       role="img"
       aria-label={describeScore(summary, t)}
       style={[styles.badge, { backgroundColor: colors.tint, borderColor: colors.outline }, isPartial && styles.partial]}
     >
-      <AppText variant="title" color={tone}>
+      <AppText aria-hidden variant="title" color={tone}>
         {summary.score ?? '–'}
       </AppText>
-      <AppText variant="micro" color={tone}>
+      <AppText aria-hidden variant="micro" color={tone}>
         {t(`common.level.${summary.level}`)}
       </AppText>
       {isPartial && (
-        <AppText variant="micro" color="warning">
+        <AppText aria-hidden variant="micro" color="warning">
           {t('common.partial')}
         </AppText>
       )}

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useContext, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { AppText } from '../components/AppText';
 import { BlurPanel } from '../components/BlurPanel';
@@ -17,6 +17,10 @@ const TAB_ICONS: Record<TabName, { selected: IconName; unselected: IconName }> =
   inventory: { selected: 'file-tray-stacked', unselected: 'file-tray-stacked-outline' },
   settings: { selected: 'settings', unselected: 'settings-outline' },
 };
+
+// On iOS the roles `tab` and `tablist` set no trait. VoiceOver reads the buttons of a `tabbar` as tabs.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+const TAB_LIST_PROPS: ViewProps = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +42,8 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
     >
       <BlurPanel>
         <View
-          role="tablist"
+          {...TAB_LIST_PROPS}
+          collapsable={false}
           onLayout={(event) => setTabWidth(event.nativeEvent.layout.width / state.routes.length)}
           style={styles.tabs}
         >
@@ -51,7 +56,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
             return (
               <Touchable
                 key={route.key}
-                role="tab"
+                role={TAB_ROLE}
                 aria-label={label}
                 aria-selected={isSelected}
                 onPress={() => selectTab(route, isSelected)}

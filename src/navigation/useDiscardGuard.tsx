@@ -17,7 +17,8 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     if (isClosing.current) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
+    // iOS cannot present a dialog from a hidden tab, so leaving the tab keeps the form and its text.
+    else if (navigation.isFocused()) setBlockedAction(data.action);
   });
 
   return {
