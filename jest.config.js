@@ -1,6 +1,24 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const esModulePackages = ['immer', 'react-redux', '@reduxjs/toolkit', '@shopify/flash-list', 'entities'].join('|');
+const esModulePackages = [
+  '@gorhom/bottom-sheet',
+  'immer',
+  'react-redux',
+  'react-error-boundary',
+  '@reduxjs/toolkit',
+  '@shopify/flash-list',
+  'entities',
+].join('|');
+
+const nativeOptions = {
+  resolver: 'react-native-worklets/jest/resolver',
+  // Metro bundles the package's source. In its CommonJS build, worklets capture the whole of React Native.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setUpNativeMocks.js'],
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${esModulePackages}|`),
+  ),
+};
 
 module.exports = {
   testTimeout: 60_000,
@@ -11,15 +29,12 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       transformIgnorePatterns: [`/node_modules/(?!(entities|expo/virtual)/)`],
     },
+    { ...nativeOptions, displayName: 'ios', preset: 'jest-expo', testMatch: ['<rootDir>/test/**/*.test.tsx'] },
     {
-      displayName: 'native',
-      preset: 'jest-expo',
-      resolver: 'react-native-worklets/jest/resolver',
-      testMatch: ['<rootDir>/test/**/*.test.tsx'],
-      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setUpNativeMocks.js'],
-      transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', `(?!(${esModulePackages}|`),
-      ),
+      ...nativeOptions,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/test/native/*.test.tsx'],
     },
   ],
 };
