@@ -141,7 +141,7 @@ test('Product Detail shows the alert above the score and explains each part', as
   await enterBarcode(page, BARCODE);
 
   await expect(page.getByRole('alert')).toContainText('Contains: Nuts');
-  await expect(getVisibleText(page, 'Missing: salt.')).toBeVisible();
+  await expect(getVisibleText(page, 'Missing data: salt.')).toBeVisible();
   const orderedElements = [
     page.getByRole('alert'),
     getScore(page, /Partial data$/),

@@ -31,7 +31,7 @@ test('a label typed offline is scored, survives the lookup and can be removed', 
   await getField('Salt (g)').fill('1,6 g');
   await getButton(page, 'Save').click();
   await expect(getScore(page, 'Score 85 out of 100, Good, Partial data')).toBeVisible();
-  await expect(getVisibleText(page, 'Missing: saturated fat.')).toBeVisible();
+  await expect(getVisibleText(page, 'Missing data: saturated fat.')).toBeVisible();
   await expect(getVisibleText(page, /^Your entry$/).first()).toBeInViewport();
   await expect(getVisibleText(page, /^Sesame$/)).toBeVisible();
   await checkScreen(page, 'product-own-entry');

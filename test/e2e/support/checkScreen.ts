@@ -4,19 +4,30 @@ import { source as axeSource } from 'axe-core';
 
 const CONTROL_SELECTOR = 'button, a, input, select, textarea, [role=tab], [role=radio], [role=switch], [role=checkbox]';
 
-/**
- * Asserts that the current screen has no axe violation in either theme and no control smaller than 44 points.
- * With `SCREENSHOT_DIRECTORY` set, also saves `<name>-dark.png` and `<name>-light.png` there.
- */
+const COLOR_SCHEMES = ['dark', 'light'] as const;
+
+async function setColorScheme(page: Page, colorScheme: 'dark' | 'light') {
+  await page.emulateMedia({ colorScheme });
+  await page.waitForFunction((scheme) => document.documentElement.style.colorScheme === scheme, colorScheme);
+}
+
+/** With `SCREENSHOT_DIRECTORY` set, saves `<name>-dark.png` and `<name>-light.png` there. */
+export async function saveScreenshots(page: Page, name: string) {
+  const outputDirectory = process.env.SCREENSHOT_DIRECTORY;
+  if (!outputDirectory) return;
+  for (const colorScheme of COLOR_SCHEMES) {
+    await setColorScheme(page, colorScheme);
+    await page.screenshot({ path: path.join(outputDirectory, `${name}-${colorScheme}.png`) });
+  }
+}
+
+/** Asserts that the current screen has no axe violation in either theme and no control smaller than 44 points. */
 export async function checkScreen(page: Page, name: string) {
+  await saveScreenshots(page, name);
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axeSource);
 
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await page.waitForFunction((scheme) => document.documentElement.style.colorScheme === scheme, colorScheme);
-    if (process.env.SCREENSHOT_DIRECTORY) {
-      await page.screenshot({ path: path.join(process.env.SCREENSHOT_DIRECTORY, `${name}-${colorScheme}.png`) });
-    }
+  for (const colorScheme of COLOR_SCHEMES) {
+    await setColorScheme(page, colorScheme);
     const violations = await page.evaluate(async () => {
       const results = await window.axe.run({ resultTypes: ['violations'] });
       return results.violations.flatMap(({ id, nodes }) =>
