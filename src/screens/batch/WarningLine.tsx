@@ -17,7 +17,7 @@ export function WarningLine({ barcode, shouldAnnounce, numberOfLines }: Props): 
   const { name, alerts } = useBatchProduct(barcode);
   const cause = alerts?.matches.length ? describeAlert(alerts, t) : t('common.level.caution');
   const text = t('scan.batch.warning', { name, cause });
-  useAnnouncement(shouldAnnounce ? text : undefined);
+  useAnnouncement(shouldAnnounce ? text : undefined, { isUrgent: true });
   return (
     <AppText variant="caption" numberOfLines={numberOfLines}>
       {text}
