@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../src/components/AppText';
 import { Icon } from '../src/components/Icon';
 import { Sheet } from '../src/components/Sheet';
@@ -12,11 +13,16 @@ interface Props {
 /** A bar below the app, so that it covers no control, and the sheet that it opens. */
 export function DevPanel({ children }: Props): ReactElement {
   const styles = useStyles();
+  const safeAreaInsets = useSafeAreaInsets();
   const [isOpen, setIsOpen] = useState(false);
   const closePanel = (): void => setIsOpen(false);
   return (
     <>
-      <Touchable aria-label="Dev panel" onPress={() => setIsOpen(true)} style={styles.bar}>
+      <Touchable
+        aria-label="Dev panel"
+        onPress={() => setIsOpen(true)}
+        style={[styles.bar, { marginBottom: safeAreaInsets.bottom }]}
+      >
         <Icon name="construct-outline" size={16} color="warning" />
         <AppText variant="label" color="warning">
           Dev panel

@@ -13,7 +13,7 @@ import { startStore } from '../support/startStore';
 
 test('a scan that resolves late is announced, and its alert vibrates once', async () => {
   const { store, services } = await startStore();
-  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
   const createElement = (product: Product) => (
     <Provider store={store}>
       <ScanAnnouncer
@@ -27,11 +27,13 @@ test('a scan that resolves late is announced, and its alert vibrates once', asyn
   const milkProduct = buildProduct({ allergenTags: ['en:milk'] });
 
   const { rerender } = render(createElement(createPendingProduct(milkProduct.barcode)));
-  expect(announce).toHaveBeenLastCalledWith('Waiting for its turn');
+  expect(announce).toHaveBeenLastCalledWith('Waiting for its turn', { priority: 'high' });
   expect(services.device.vibrations).toEqual([]);
 
   rerender(createElement(milkProduct));
-  expect(announce).toHaveBeenLastCalledWith('Rice pudding. Contains: Milk. Score 100 out of 100, Good');
+  expect(announce).toHaveBeenLastCalledWith('Rice pudding. Contains: Milk. Score 100 out of 100, Good', {
+    priority: 'high',
+  });
   rerender(createElement(buildProduct()));
   rerender(createElement(milkProduct));
   expect(services.device.vibrations).toEqual(['alert']);

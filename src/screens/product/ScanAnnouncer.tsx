@@ -36,7 +36,7 @@ export function ScanAnnouncer({ product, result, alert, notice }: Props): ReactN
 
   const hasResult = !notice || result.score !== null;
   const resultText = [name, describeAlert(alert, t), describeScore(result, t)].filter(Boolean).join('. ');
-  useAnnouncement(hasResult ? resultText : notice.title);
+  useAnnouncement(hasResult ? resultText : notice.title, { isUrgent: true });
 
   if (Platform.OS !== 'web') return null;
   // A label instead of hidden text keeps the name from being in the page twice. `LookupStatus` has its own live region.
