@@ -1,6 +1,7 @@
 import { useContext, type ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { defineStyles } from '../theme/defineStyles';
+import { BROWSER_FONT_SCALE, MaxFontScaleContext } from '../theme/fontScale';
 import type { Tone } from '../theme/palette';
 import { TypographyContext, type TextVariant } from '../theme/typography';
 
@@ -13,6 +14,14 @@ interface Props extends TextProps {
   headingLevel?: 1 | 2;
 }
 
+function scaleForBrowser(
+  { fontSize = 0, lineHeight = 0 }: TextStyle,
+  maxScale: Props['maxFontSizeMultiplier'],
+): TextStyle {
+  const scale = Math.min(BROWSER_FONT_SCALE, maxScale ?? Infinity);
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}
+
 export function AppText({
   variant = 'body',
   color = 'default',
@@ -23,8 +32,23 @@ export function AppText({
   const typography = useContext(TypographyContext);
   const colorStyles = useTextColorStyles();
   const headingProps = headingLevel && { role: 'heading' as const, 'aria-level': headingLevel };
-  return <Text {...headingProps} {...textProps} style={[typography[variant], colorStyles[color], style]} />;
+  const inheritedMaxScale = useContext(MaxFontScaleContext);
+  const maxScale = textProps.maxFontSizeMultiplier ?? inheritedMaxScale;
+  const scaledStyle = BROWSER_FONT_SCALE !== 1 && scaleForBrowser(typography[variant], maxScale);
+  return (
+    <Text
+      {...headingProps}
+      {...textProps}
+      maxFontSizeMultiplier={maxScale}
+      style={[styles.text, typography[variant], scaledStyle, colorStyles[color], style]}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  // In a browser, a flex item is otherwise never narrower than its longest word.
+  text: { minWidth: 0 },
+});
 
 export const useTextColorStyles = defineStyles((palette) => ({
   default: { color: palette.textPrimary },

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement, type SyntheticEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { INPUT_FONT_SIZE } from '../theme/fontScale';
 import { RADII } from '../theme/metrics';
 import { usePalette } from '../theme/PaletteContext';
 import { TYPED_YEAR_RANGE } from '../utils/calendarDate';
@@ -63,5 +64,5 @@ const INPUT_STYLE = {
   border: 0,
   borderRadius: RADII.input,
   background: 'transparent',
-  font: '16px system-ui, sans-serif',
+  font: `${INPUT_FONT_SIZE}px system-ui, sans-serif`,
 };

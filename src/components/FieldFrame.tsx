@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { defineStyles } from '../theme/defineStyles';
+import { INPUT_FONT_SIZE } from '../theme/fontScale';
 import { RADII } from '../theme/metrics';
 import { AppText } from './AppText';
 
@@ -45,6 +46,6 @@ export const useFieldStyles = defineStyles((palette) => ({
     borderColor: palette.neutral.outline,
     borderRadius: RADII.input,
   },
-  text: { fontSize: 16, color: palette.textPrimary },
+  text: { fontSize: INPUT_FONT_SIZE, color: palette.textPrimary },
   invalid: { borderColor: palette.danger.text },
 }));

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 import { describeScore } from '../i18n/describeScore';
+import { useFontScale } from '../theme/fontScale';
 import { usePalette } from '../theme/PaletteContext';
 import { getScoreTone } from '../theme/scoreTone';
 import type { ScoreSummary } from '../types/score';
@@ -23,7 +24,7 @@ export function ScoreRing({ summary }: Props): ReactElement {
   const { t } = useTranslation();
   const tone = getScoreTone(summary);
   const colors = usePalette()[tone];
-  const size = SIZE * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_SCALE);
+  const size = SIZE * Math.min(Math.max(useFontScale(), 1), MAX_SCALE);
   const circleProps = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
   return (
     <View

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { defineStyles } from '../theme/defineStyles';
+import { INPUT_FONT_SIZE } from '../theme/fontScale';
 import { RADII } from '../theme/metrics';
 import { usePalette } from '../theme/PaletteContext';
 import { Icon } from './Icon';
@@ -66,7 +67,7 @@ const useStyles = defineStyles((palette) => ({
     minHeight: 46,
     paddingHorizontal: 8,
     borderRadius: RADII.input,
-    fontSize: 16,
+    fontSize: INPUT_FONT_SIZE,
     color: palette.textPrimary,
   },
 }));

@@ -22,6 +22,9 @@ const TAB_ICONS: Record<TabName, { selected: IconName; unselected: IconName }> =
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const TAB_LIST_PROPS: ViewProps = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
+/** Ten characters at the default text size, with their margin. */
+const WIDEST_LABEL_WIDTH = 64;
+
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -68,7 +71,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
                   color={color}
                   numberOfLines={1}
                   adjustsFontSizeToFit
-                  maxFontSizeMultiplier={1.3}
+                  maxFontSizeMultiplier={Math.max(1, tabWidth / WIDEST_LABEL_WIDTH)}
                 >
                   {label}
                 </AppText>

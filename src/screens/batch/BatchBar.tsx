@@ -32,9 +32,15 @@ export function BatchBar({ mode, warningEntry, onDone }: Props): ReactElement {
       <View style={styles.countRow}>
         <View style={styles.text}>
           <WrapRow style={styles.counts}>
-            {hasAddedCount && <AppText variant="heading">{t('scan.batch.count.added', { count: added })}</AppText>}
+            {hasAddedCount && (
+              <AppText variant="heading" maxFontSizeMultiplier={1.4}>
+                {t('scan.batch.count.added', { count: added })}
+              </AppText>
+            )}
             {hasConsumedCount && (
-              <AppText variant="heading">{t('scan.batch.count.consumed', { count: consumed })}</AppText>
+              <AppText variant="heading" maxFontSizeMultiplier={1.4}>
+                {t('scan.batch.count.consumed', { count: consumed })}
+              </AppText>
             )}
           </WrapRow>
           {uncheckedCount > 0 && (

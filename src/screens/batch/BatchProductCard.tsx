@@ -1,17 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AlertMark } from '../../components/AlertMark';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { ProductImage } from '../../components/ProductImage';
-import { ScoreBadge } from '../../components/ScoreBadge';
+import { ProductRowLayout } from '../../components/ProductRowLayout';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
 import { WrapRow } from '../../components/WrapRow';
 import { defineStyles } from '../../theme/defineStyles';
-import { RADII, SPACING } from '../../theme/metrics';
-import { getProductType } from '../../utils/productFields';
+import { RADII } from '../../theme/metrics';
 import type { BatchProduct } from './useBatchProduct';
 
 interface Props {
@@ -24,9 +22,6 @@ interface Props {
   children?: ReactNode;
 }
 
-/** On a narrower screen, measured at the default text size, the name needs the image's space. */
-const MIN_WIDTH_FOR_IMAGE = 375;
-
 /** The name, the score and the marks of a scanned product. */
 export function BatchProductCard({
   batchProduct,
@@ -38,25 +33,17 @@ export function BatchProductCard({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
   const { barcode, product, name, score, alerts, hasWarning, lookupText, profileText } = batchProduct;
   return (
     <View role="group" aria-label={name} style={[styles.card, hasWarning && styles.warningCard]}>
       <AlertMark result={alerts} />
       <View style={styles.header}>
         <Touchable onPress={() => onOpenProduct(barcode)} style={styles.identity}>
-          {width / fontScale >= MIN_WIDTH_FOR_IMAGE && (
-            <ProductImage url={product?.thumbnailUrl} type={product ? getProductType(product) : 'food'} size={44} />
-          )}
-          <View style={[styles.text, { flexBasis: 100 * fontScale }]}>
-            <AppText variant="heading" numberOfLines={2}>
-              {name}
-            </AppText>
+          <ProductRowLayout product={product} name={name} score={score} hasAdjacentControl={hasChange}>
             <AppText variant={hasChange ? 'caption' : 'label'} color={hasChange ? 'secondary' : 'warning'}>
               {outcomeText}
             </AppText>
-          </View>
-          <ScoreBadge summary={score} />
+          </ProductRowLayout>
         </Touchable>
         {hasChange && (
           <Touchable aria-label={`${t('common.undo')}, ${name}`} onPress={() => onUndo()} style={styles.undoButton}>
@@ -91,7 +78,6 @@ const useStyles = defineStyles((palette) => ({
   },
   warningCard: { padding: 10, borderWidth: 3, borderColor: palette.danger.fill },
   header: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  identity: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.rowGap },
-  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  identity: { flex: 1, justifyContent: 'center' },
   undoButton: { alignItems: 'center', justifyContent: 'center', gap: 2, marginRight: -6 },
 }));

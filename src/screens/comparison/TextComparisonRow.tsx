@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useLanguage } from '../../hooks/useLanguage';
 import { defineStyles } from '../../theme/defineStyles';
+import { useTextWidth } from '../../theme/fontScale';
 import type { Tone } from '../../theme/palette';
 import { usePalette } from '../../theme/PaletteContext';
 import type { TextVariant } from '../../theme/typography';
@@ -34,8 +35,7 @@ export function TextComparisonRow({ label, products, listLines }: Props): ReactE
   const palette = usePalette();
   const styles = useStyles();
   const language = useLanguage();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_COLUMN_WIDTH * products.length;
+  const isStacked = useTextWidth() < MIN_COLUMN_WIDTH * products.length;
 
   function renderCell(product: Product): ReactElement {
     const lines = listLines(product);

@@ -30,6 +30,9 @@ interface Bar {
   tone: Tone;
 }
 
+/** The factor list repeats every label at the full text size. */
+const MAX_LABEL_SCALE = 1.3;
+
 const { good, moderate } = SCORE_RULES.levelMinimums;
 const LEVEL_RANGES = [
   { level: 'caution', range: `0–${moderate - 1}` },
@@ -80,10 +83,10 @@ export function ScoreWaterfall({ result, score }: Props): ReactElement {
           const width = toPercent(Math.max(from, to)) - left;
           return (
             <View key={id} style={styles.row}>
-              <AppText variant="caption" numberOfLines={2} style={styles.label}>
+              <AppText variant="caption" numberOfLines={2} maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.label}>
                 {label}
               </AppText>
-              <AppText variant="label" color={tone} style={styles.value}>
+              <AppText variant="label" color={tone} maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.value}>
                 {value}
               </AppText>
               <View style={styles.track}>

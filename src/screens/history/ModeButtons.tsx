@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { useTextWidth } from '../../theme/fontScale';
 import type { ListMode } from './ScanRow';
-import { useTextWidth } from './useTextWidth';
 
 interface Props {
   mode: ListMode;

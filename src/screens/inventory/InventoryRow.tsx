@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { AlertMark } from '../../components/AlertMark';
 import { AppText } from '../../components/AppText';
-import { ProductImage } from '../../components/ProductImage';
+import { ProductRowLayout } from '../../components/ProductRowLayout';
 import { QuantityStepper } from '../../components/QuantityStepper';
-import { ScoreBadge } from '../../components/ScoreBadge';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
 import { WrapRow } from '../../components/WrapRow';
@@ -24,7 +23,6 @@ import type { CalendarDate } from '../../types/fields';
 import type { Settings } from '../../types/settings';
 import { getWarrantyEndDate } from '../../utils/inventoryFilters';
 import { getItemName } from '../../utils/inventoryGroups';
-import { getProductType } from '../../utils/productFields';
 import { CountdownTag } from './CountdownTag';
 import type { QuantityStepHandler } from './useQuantityStep';
 
@@ -69,28 +67,19 @@ export const InventoryRow = memo(function InventoryRow({
     // The whole card opens the item. Only its summary is exposed as the button, since controls cannot be nested.
     <Pressable accessible={false} tabIndex={-1} testID="inventory-row" onPress={openItem} style={styles.card}>
       <Touchable onPress={openItem} style={styles.summary}>
-        <View style={styles.header}>
-          <ProductImage
-            url={product?.thumbnailUrl ?? product?.imageUrl}
-            type={product ? getProductType(product) : 'general'}
-            size={48}
-          />
-          <View style={styles.text}>
-            <AppText variant="heading">{name}</AppText>
-            {dates !== undefined && (
-              <AppText variant="caption" color="secondary">
-                {dates}
-              </AppText>
-            )}
-            {warrantyEndDate && (
-              <AppText variant="caption" color="secondary">
-                {t('inventory.warrantyUntil', { date: formatDate(warrantyEndDate) })}
-              </AppText>
-            )}
-          </View>
-          {score && <ScoreBadge summary={score} />}
-        </View>
-        <AlertMark result={checkAlerts(product, { allergens, avoidedTerms })} />
+        <ProductRowLayout product={product} name={name} score={score}>
+          {dates !== undefined && (
+            <AppText variant="caption" color="secondary">
+              {dates}
+            </AppText>
+          )}
+          {warrantyEndDate && (
+            <AppText variant="caption" color="secondary">
+              {t('inventory.warrantyUntil', { date: formatDate(warrantyEndDate) })}
+            </AppText>
+          )}
+        </ProductRowLayout>
+        {group.barcode !== undefined && <AlertMark result={checkAlerts(product, { allergens, avoidedTerms })} />}
         {flaggingProfile && (
           <WrapRow>
             <Tag tone="warning" icon="alert-circle-outline" label={t(`inventory.profileCaution.${flaggingProfile}`)} />
@@ -131,8 +120,6 @@ const useStyles = defineStyles((palette) => ({
     borderRadius: RADII.row,
   },
   summary: { gap: 8 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  text: { flex: 1, gap: 2 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', justifyContent: 'flex-end', gap: 8 },
   tags: { flexGrow: 1, flexBasis: 140, alignSelf: 'center' },
 }));

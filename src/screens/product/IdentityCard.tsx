@@ -7,6 +7,7 @@ import { ProductImage } from '../../components/ProductImage';
 import { Tag } from '../../components/Tag';
 import { WrapRow } from '../../components/WrapRow';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useTextWidth } from '../../theme/fontScale';
 import type { Product } from '../../types/product';
 import { getProductName, getProductType } from '../../utils/productFields';
 
@@ -16,15 +17,17 @@ interface Props {
 
 /** A longer name is set in the smaller size, so that the score stays on screen. */
 const MAX_TITLE_LENGTH = 40;
+const MIN_WIDTH_FOR_COLUMNS = 250;
 
 export function IdentityCard({ product }: Props): ReactElement {
   const { t } = useTranslation();
   const name = getProductName(product, useLanguage()) ?? t('common.unnamedProduct');
   const type = getProductType(product);
+  const hasColumns = useTextWidth() >= MIN_WIDTH_FOR_COLUMNS;
   return (
-    <Card style={styles.card}>
+    <Card style={hasColumns && styles.columns}>
       <ProductImage url={product.imageUrl ?? product.thumbnailUrl} type={type} size={80} />
-      <View style={styles.text}>
+      <View style={[styles.text, hasColumns && styles.textColumn]}>
         <AppText
           variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
           headingLevel={2}
@@ -48,8 +51,9 @@ export function IdentityCard({ product }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 14 },
-  text: { flex: 1, gap: 2 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 14 },
+  text: { gap: 2 },
+  textColumn: { flex: 1 },
   // Keeps a right-to-left name beside the image.
   line: { textAlign: 'left' },
   tags: { marginTop: 4 },

@@ -2,12 +2,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { MaxFontScaleContext } from '../../theme/fontScale';
 import { SPACING } from '../../theme/metrics';
 
 interface Props {
   header: ReactNode;
   footer: ReactNode;
 }
+
+/** Larger text would cover the camera image. The batch summary repeats each read at the full text size. */
+const MAX_OVERLAY_FONT_SCALE = 1.3;
 
 /** Floats `header` and `footer` over the camera image, and scrolls when large text makes them overflow. */
 export function CameraControls({ header, footer }: Props): ReactElement {
@@ -18,8 +22,10 @@ export function CameraControls({ header, footer }: Props): ReactElement {
       style={[StyleSheet.absoluteFill, { top: insets.top }]}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.cardGap }]}
     >
-      <View style={styles.group}>{header}</View>
-      <View style={styles.group}>{footer}</View>
+      <MaxFontScaleContext value={MAX_OVERLAY_FONT_SCALE}>
+        <View style={styles.group}>{header}</View>
+        <View style={styles.group}>{footer}</View>
+      </MaxFontScaleContext>
     </ScrollView>
   );
 }
