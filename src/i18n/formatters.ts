@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import type { InterfaceLanguage } from '../types/language';
 
-export interface Formatters {
+interface Formatters {
   /** Formats a calendar date, or the local date of a timestamp: "23 Mar 2027". */
   formatDate(isoValue: string): string;
   formatDateTime(timestamp: string): string;

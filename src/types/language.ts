@@ -4,4 +4,3 @@ export type InterfaceLanguage = (typeof INTERFACE_LANGUAGES)[number];
 
 /** Languages in which the matcher reads ingredient lists. */
 export const LABEL_LANGUAGES = [...INTERFACE_LANGUAGES, 'nl', 'pt'] as const;
-export type LabelLanguage = (typeof LABEL_LANGUAGES)[number];

@@ -151,3 +151,14 @@ test('a mutated response always yields a valid record of at most 16 KB', () => {
     { seed: 1, numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 200), examples: [[largestMutation, 'food']] },
   );
 });
+
+test.each([
+  [
+    'Ingredients:\r\nCocoa\r\n\r\nButter 1,5%\r\nSugar.\r\nKeep cool',
+    'Ingredients: Cocoa, Butter 1,5%, Sugar. Keep cool',
+  ],
+  ['Sugar, cocoa\nbutter, sea\nsalt', 'Sugar, cocoa butter, sea salt'],
+])('line breaks separate ingredients only in a list without commas: %j', (text, expected) => {
+  expect(parseRecord({ ingredients_text: text }).ingredientsText).toBe(expected);
+  expect(parseRecord({ ingredients_text_en: text }).ingredientsText).toBe(expected);
+});

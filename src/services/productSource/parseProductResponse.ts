@@ -4,7 +4,7 @@ import type { FetchOutcome, ProductDatabase } from '../../types/productSource';
 import { omitUndefined } from '../../utils/omitUndefined';
 import { limitProductSize } from './limitProductSize';
 import { parseNutrition } from './parseNutrition';
-import { responseSchema, textSchema, type DatabaseRecord } from './responseSchema';
+import { responseSchema, TRANSLATED_FIELD_SCHEMAS, type DatabaseRecord } from './responseSchema';
 
 const NON_FOOD_CATEGORIES = ['en:non-food-products', 'en:open-beauty-facts', 'en:open-products-facts'];
 
@@ -17,7 +17,7 @@ interface TranslatedText {
 /** Reads `field` and its distinct translations. A blank main value is replaced with a translation. */
 function readTranslatedText(record: DatabaseRecord, field: 'product_name' | 'ingredients_text'): TranslatedText {
   const entries = LABEL_LANGUAGES.flatMap((language) => {
-    const translation = textSchema.parse(record[`${field}_${language}`]);
+    const translation = TRANSLATED_FIELD_SCHEMAS[field].parse(record[`${field}_${language}`]);
     return translation ? [[language, translation] as const] : [];
   });
   const fallbackEntry = entries.find(([language]) => language === record.lang) ?? entries[0];

@@ -1,17 +1,23 @@
 import { z } from 'zod';
 import { LABEL_LANGUAGES } from '../../types/language';
 import { fetchedProductSchema } from '../../types/product';
-import { cleanText } from './cleanText';
+import { cleanText, separateListLines } from './cleanText';
 
 const PUNCTUATION_ONLY = /^[ .,;:?!*/()–—-]*$/;
 
 /** Plain text; `undefined` for an absent, null, blank or placeholder value. */
-export const textSchema = z
+const textSchema = z
   .string()
   .transform(cleanText)
   .refine((text) => !PUNCTUATION_ONLY.test(text))
   .optional()
   .catch(undefined);
+
+/** The schemas of the fields that also exist with a language suffix. */
+export const TRANSLATED_FIELD_SCHEMAS = {
+  product_name: textSchema,
+  ingredients_text: z.preprocess((value) => (typeof value === 'string' ? separateListLines(value) : value), textSchema),
+};
 
 const numericStringSchema = z
   .string()
@@ -35,10 +41,10 @@ const { imageUrl, nutriScoreGrade, novaGroup } = fetchedProductSchema.shape;
 
 /** An invalid field becomes an absent field, so that it cannot hide the rest of the record. */
 const recordSchema = z.looseObject({
-  product_name: textSchema,
+  product_name: TRANSLATED_FIELD_SCHEMAS.product_name,
   brands: textSchema,
   image_url: imageUrl,
-  ingredients_text: textSchema,
+  ingredients_text: TRANSLATED_FIELD_SCHEMAS.ingredients_text,
   additives_tags: tagsSchema,
   nutriments: z.record(z.string(), z.unknown()).catch(() => ({})),
   categories_tags: tagsSchema,

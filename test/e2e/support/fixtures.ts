@@ -3,7 +3,7 @@ import { test as base, expect, type Request, type Route } from '@playwright/test
 type Database = 'food' | 'beauty';
 
 /** The two product databases, answered in the test process. Every other non-loopback request is aborted. */
-export class ProductApiStub {
+class ProductApiStub {
   readonly requests: { database: Database; barcode: string; request: Request }[] = [];
   readonly abortedUrls: string[] = [];
   /** When set, answers every product request instead of the stored records. */
