@@ -4,9 +4,9 @@ import type { Product } from '../types/product';
 import type { UserData } from '../types/userData';
 import { addToCalendarDate } from './calendarDate';
 import { SOON_DAY_COUNTS } from './countdown';
-import { foldText } from './foldText';
-import { foldName, type InventoryGroup } from './inventoryGroups';
+import type { InventoryGroup } from './inventoryGroups';
 import { getProductName } from './productFields';
+import { foldSearchText, listSearchWords } from './searchText';
 
 export const STOCK_FILTERS = ['expiringSoon', 'expired', 'lowStock', 'warranties'] as const;
 export type StockFilter = (typeof STOCK_FILTERS)[number];
@@ -47,7 +47,7 @@ function getSearchText(group: InventoryGroup, product: Product | undefined, lang
   const cached = searchTexts.get(group);
   if (cached && cached.product === product && cached.language === language) return cached.text;
   const notes = group.items.map((item) => item.notes);
-  const text = foldText(
+  const text = foldSearchText(
     [group.name, getProductName(product, language), product?.brand, group.barcode, ...notes].join(' '),
   );
   searchTexts.set(group, { product, language, text });
@@ -61,12 +61,9 @@ export function searchGroups(
   products: UserData['products'],
   language: InterfaceLanguage,
 ): readonly InventoryGroup[] {
-  return foldName(query)
-    .split(' ')
-    .filter(Boolean)
-    .reduce(
-      (matches, word) =>
-        matches.filter((group) => getSearchText(group, getGroupProduct(group, products), language).includes(word)),
-      groups,
-    );
+  return listSearchWords(query).reduce(
+    (matches, word) =>
+      matches.filter((group) => getSearchText(group, getGroupProduct(group, products), language).includes(word)),
+    groups,
+  );
 }

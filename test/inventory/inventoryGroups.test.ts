@@ -94,3 +94,9 @@ test('search ignores case, accents and word order, and finds a product name that
   const matches = searchGroups(groups, ' bonne CREME ', { [product.barcode]: product }, 'en');
   expect(matches.map((group) => getItemName(group, product, 'en'))).toEqual(['Crème dessert']);
 });
+
+test.each(["baker's", 'baker’s', 'bakers'])('the search for %s finds names with either apostrophe', (query) => {
+  const groups = buildGroups({ name: "Baker's yeast" }, { name: 'Baker’s flour' }, { name: 'Tea' });
+  const names = searchGroups(groups, query, {}, 'en').map(({ name }) => name);
+  expect(names.sort()).toEqual(["Baker's yeast", 'Baker’s flour']);
+});

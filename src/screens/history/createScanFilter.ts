@@ -2,9 +2,9 @@ import type { InterfaceLanguage } from '../../types/language';
 import type { Product, ProductType } from '../../types/product';
 import type { UserData } from '../../types/userData';
 import { compressToUpcE, parseBarcode, removeBarcodeSeparators } from '../../utils/barcode';
-import { foldText } from '../../utils/foldText';
 import { memoizeByReference } from '../../utils/memoizeByReference';
 import { getProductType } from '../../utils/productFields';
+import { foldSearchText, listSearchWords } from '../../utils/searchText';
 
 export interface FilterCriteria {
   query: string;
@@ -16,13 +16,6 @@ export interface ScanFilter {
   matchesProduct(barcode: string, product: Product | undefined): boolean;
   /** A quick pre-check: false only when no scan of any of `products` can match. */
   canMatchAny(products: UserData['products']): boolean;
-}
-
-/** Phone keyboards replace the straight apostrophe with a typographic one. */
-const APOSTROPHES = /['‘’´`]/g;
-
-function foldSearchText(text: string): string {
-  return foldText(text.replace(APOSTROPHES, ''));
 }
 
 const getSearchTextCache = memoizeByReference((_source: object): Partial<Record<InterfaceLanguage, string>> => ({}));
@@ -51,7 +44,7 @@ function createBarcodeFilter(query: string): ((barcode: string) => boolean) | un
 
 /** Matches the barcode, or every word of `query` in the names and the brand. `undefined` when nothing is filtered out. */
 export function createScanFilter({ query, type }: FilterCriteria, language: InterfaceLanguage): ScanFilter | undefined {
-  const words = foldSearchText(query).split(/\s+/).filter(Boolean);
+  const words = listSearchWords(query);
   if (words.length === 0 && !type) return undefined;
   const matchesBarcode = createBarcodeFilter(query);
   const hasAllWords = (text: string): boolean => words.every((word) => text.includes(word));
