@@ -7,6 +7,17 @@ type ProgressListener = (fraction: number) => void;
 
 /** In characters. Parsing a longer text blocks noticeably, so the progress indicator is rendered first. */
 const LARGE_FILE_LENGTH = 1_000_000;
+const PROGRESS_INTERVAL_MS = 200;
+
+/** Each report renders the sheet, which takes longer than writing a chunk. */
+function throttleProgress(onProgress: ProgressListener | undefined): ProgressListener {
+  let reportTime = performance.now();
+  return (fraction) => {
+    if (fraction < 1 && performance.now() - reportTime < PROGRESS_INTERVAL_MS) return;
+    reportTime = performance.now();
+    onProgress?.(fraction);
+  };
+}
 
 /** Lets the user choose a backup file and validates it, changing nothing. Resolves with `undefined` on cancel. */
 export function openBackupFile(onProgress?: ProgressListener): AppThunk<Promise<ParsedBackup | undefined>> {
@@ -18,7 +29,7 @@ export function openBackupFile(onProgress?: ProgressListener): AppThunk<Promise<
     if (selection.text.length <= LARGE_FILE_LENGTH) return parseBackup(selection.text);
     onProgress?.(0);
     await waitForTimeout(0);
-    return parseBackup(selection.text, onProgress);
+    return parseBackup(selection.text, throttleProgress(onProgress));
   };
 }
 
@@ -30,11 +41,12 @@ export function restoreBackup(
 ): AppThunk<Promise<boolean>> {
   return (_dispatch, _getState, { persistence }) => {
     const yieldIfDue = createYielder();
+    const reportProgress = throttleProgress(onProgress);
     return persistence.replaceUserData(
       (current) => combineUserData(current, backup.data, mode),
       onProgress &&
         ((fraction) => {
-          onProgress(fraction);
+          reportProgress(fraction);
           return yieldIfDue();
         }),
     );
