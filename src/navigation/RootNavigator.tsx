@@ -1,9 +1,11 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useAppDispatch } from '../hooks/useAppStore';
 import { BatchSummaryScreen } from '../screens/batch/BatchSummaryScreen';
 import { InventoryItemScreen } from '../screens/inventoryItem/InventoryItemScreen';
 import { TypedLabelScreen } from '../screens/typedLabel/TypedLabelScreen';
+import { warmUpScoring } from '../store/warmUpScoring';
 import type { Palette } from '../theme/palette';
 import { usePalette } from '../theme/PaletteContext';
 import type { RootRoutes } from './routes';
@@ -27,6 +29,8 @@ export function RootNavigator(): ReactElement {
   const navigationRef = useNavigationContainerRef<RootRoutes>();
   const [isReady, setIsReady] = useState(false);
   useNotificationNavigation(isReady ? navigationRef : undefined);
+  const dispatch = useAppDispatch();
+  useEffect(() => dispatch(warmUpScoring()), [dispatch]);
   return (
     <NavigationContainer
       ref={navigationRef}

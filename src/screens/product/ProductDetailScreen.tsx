@@ -21,7 +21,6 @@ import { ProductSections } from './ProductSections';
 import { ScanAnnouncer } from './ScanAnnouncer';
 import { ScoreCard } from './ScoreCard';
 import { SuggestedNameNotice } from './SuggestedNameNotice';
-import { useScoringWarmUp } from './useScoringWarmUp';
 
 export function ProductDetailScreen({ navigation, route }: TabScreenProps<'ProductDetail'>): ReactElement {
   const { barcode, expiryDate, isNewScan } = route.params;
@@ -39,7 +38,6 @@ export function ProductDetailScreen({ navigation, route }: TabScreenProps<'Produ
   // The cards below the score render in a second, interruptible pass.
   const deferredProduct = useDeferredValue(isLoading ? null : product, null);
 
-  useScoringWarmUp(isLoading);
   useEffect(() => {
     if (!isNewScan) void dispatch(resumePendingLookup(barcode));
   }, [barcode, dispatch, isNewScan]);

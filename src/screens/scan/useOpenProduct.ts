@@ -1,10 +1,10 @@
 import { useRef } from 'react';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import type { TabScreenProps } from '../../navigation/routes';
-import { saveScan } from '../../store/scans/scanThunks';
+import { saveOnScreenScan } from '../../store/scans/scanThunks';
 import type { PackCode } from '../../types/packCode';
 
-/** Returns a function that saves a scan and opens its product without waiting for storage or the network. */
+/** Returns a function that saves a scan and opens its product without waiting for the network. */
 export function useOpenProduct(
   navigation: TabScreenProps<'Home'>['navigation'],
   onNavigate: () => void,
@@ -15,12 +15,10 @@ export function useOpenProduct(
   return function openProduct({ barcode, expiryDate }) {
     if (isOpeningRef.current || !navigation.isFocused()) return;
     isOpeningRef.current = true;
-    void dispatch(saveScan(barcode, { isOnScreen: true }));
-    // The request is sent from a chain of promises. A new task lets it leave before the product screen renders.
-    setTimeout(() => {
+    void dispatch(saveOnScreenScan(barcode)).then(() => {
       isOpeningRef.current = false;
       onNavigate();
       navigation.navigate('ProductDetail', { barcode, expiryDate, isNewScan: true });
-    }, 0);
+    });
   };
 }

@@ -1,9 +1,10 @@
 import uuid from 'react-native-uuid';
-import { CACHE_MAX_AGE_MS } from '../../config/lookupTiming';
+import { CACHE_MAX_AGE_MS, MAX_OPENING_DELAY_MS } from '../../config/lookupTiming';
 import { computeScore } from '../../scoring/computeScore';
 import type { Product } from '../../types/product';
 import type { ScanEntry } from '../../types/scanEntry';
 import { omitUndefined } from '../../utils/omitUndefined';
+import { waitForTimeout } from '../persistence/timeSlicing';
 import { selectProduct } from '../products/productsSlice';
 import type { AppThunk } from '../storeTypes';
 import { historyCleared, scanDeletionUndone, scanSaved, scansRescored } from './scansSlice';
@@ -33,6 +34,23 @@ export function saveScan(barcode: string, { isOnScreen }: { isOnScreen: boolean 
     dispatch(scanSaved(entry));
     if (!isCacheFresh(product, now)) lookupQueue.requestLookup(barcode, { isOnScreen });
     return entry;
+  };
+}
+
+/**
+ * Like `saveScan`, for a product that is about to open. The request follows the write of the scan, and a render in
+ * between would delay it. Resolves when the request, if any, has left, and after `MAX_OPENING_DELAY_MS` at the latest.
+ */
+export function saveOnScreenScan(barcode: string): AppThunk<Promise<void>> {
+  return (dispatch, getState, { persistence }) => {
+    async function saveAndRequest(): Promise<void> {
+      await dispatch(saveScan(barcode, { isOnScreen: true }));
+      if (selectProduct(getState(), barcode)?.status !== 'pending') return;
+      await persistence.flushWrites();
+      // The HTTP client sends from a chain of promises, which ends before the next task.
+      await waitForTimeout(0);
+    }
+    return Promise.race([saveAndRequest(), waitForTimeout(MAX_OPENING_DELAY_MS)]);
   };
 }
 
