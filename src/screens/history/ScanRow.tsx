@@ -37,7 +37,7 @@ export const ScanRow = memo(function ScanRow(props: Props): ReactElement {
   }
 
   return (
-    <View style={styles.cell}>
+    <View testID="scan-row" style={styles.cell}>
       <SwipeToDelete
         recyclingKey={entry.id}
         isEnabled={!isComparing}

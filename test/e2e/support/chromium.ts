@@ -6,8 +6,8 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 function findChromium() {
   const candidates = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+    .flatMap((directory: string) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate: string) => existsSync(candidate));
   if (!executablePath)
     throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH, and CHROMIUM_PATH is not set.`);
   return executablePath;
