@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../hooks/useLanguage';
 import { listAlertLines } from '../i18n/describeAlert';
 import type { AlertResult } from '../types/allergen';
 import { ALERT_APPEARANCE } from './alertAppearance';
@@ -13,13 +12,8 @@ interface Props {
 
 export function AlertBanner({ result }: Props): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
   if (!result) return null;
-  if (result.searchedLanguages?.includes(language) === false) {
-    return (
-      <Banner {...ALERT_APPEARANCE.noData} title={t('alerts.summary.noData')} message={t('alerts.otherLanguageHint')} />
-    );
-  }
+  const noDataHint = t(result.isOtherLanguage ? 'alerts.otherLanguageHint' : 'alerts.noDataHint');
   return (
     <Banner {...ALERT_APPEARANCE[result.status]} role={result.matches.length > 0 ? 'alert' : undefined}>
       {listAlertLines(result, t).map(({ status, text }) => (
@@ -27,7 +21,7 @@ export function AlertBanner({ result }: Props): ReactNode {
           {text}
         </AppText>
       ))}
-      <AppText variant="caption">{t(result.status === 'noData' ? 'alerts.noDataHint' : 'alerts.checkPack')}</AppText>
+      <AppText variant="caption">{result.status === 'noData' ? noDataHint : t('alerts.checkPack')}</AppText>
     </Banner>
   );
 }

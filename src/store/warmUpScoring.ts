@@ -1,3 +1,4 @@
+import { getLanguage } from '../i18n';
 import { checkAlerts } from '../scoring/allergens/checkAlerts';
 import { detectAllergens } from '../scoring/allergens/detectAllergens';
 import { computeScore } from '../scoring/computeScore';
@@ -23,7 +24,7 @@ export function warmUpScoring(): AppThunk<() => void> {
       () => listAdditives(product),
       () => computeScore(product, getState().settings.profile),
       () => detectAllergens(product),
-      () => checkAlerts(product, getState().settings),
+      () => checkAlerts(product, getState().settings, getLanguage()),
     ];
     function runNextStep(): void {
       steps.shift()?.();

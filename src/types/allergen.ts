@@ -33,11 +33,8 @@ export interface AlertResult {
   /** The most severe status over all selected subjects. */
   status: AlertStatus;
   matches: AlertMatch[];
-  /**
-   * Present when `noneListed` rests on a term that is matched only as typed: the languages in which it was searched.
-   * The result means nothing to a user who types in another language.
-   */
-  searchedLanguages?: string[];
+  /** True when the status is `noData` because a term that is matched only as typed is in another language. */
+  isOtherLanguage?: boolean;
 }
 
 export interface AllergenReport {

@@ -8,14 +8,14 @@ test.each([
   ['Sugar, milk', 'noneListed'],
   [undefined, 'noData'],
 ])('the nut alert for %s is %s', (ingredientsText, expected) => {
-  expect(checkAlerts(buildProduct({ ingredientsText }), { allergens: ['nuts'], avoidedTerms: [] }).status).toBe(
+  expect(checkAlerts(buildProduct({ ingredientsText }), { allergens: ['nuts'], avoidedTerms: [] }, 'en').status).toBe(
     expected,
   );
 });
 
 test('there is no result without a selection, and no data without a product', () => {
-  expect(checkAlerts(buildProduct(), { allergens: [], avoidedTerms: [] })).toBeUndefined();
-  expect(checkAlerts(undefined, { allergens: ['milk'], avoidedTerms: [] }).status).toBe('noData');
+  expect(checkAlerts(buildProduct(), { allergens: [], avoidedTerms: [] }, 'en')).toBeUndefined();
+  expect(checkAlerts(undefined, { allergens: ['milk'], avoidedTerms: [] }, 'en').status).toBe('noData');
 });
 
 test.each([
@@ -45,13 +45,18 @@ test.each([
   ['a*|b?', 'Sugar, apples', 'noneListed'],
   ['__proto__', 'Sugar, salt', 'noneListed'],
 ])('the avoided term %j in "%s" gives %s', (term, ingredientsText, expected) => {
-  expect(checkAlerts(buildProduct({ ingredientsText }), { allergens: [], avoidedTerms: [term] }).status).toBe(expected);
+  expect(checkAlerts(buildProduct({ ingredientsText }), { allergens: [], avoidedTerms: [term] }, 'en').status).toBe(
+    expected,
+  );
 });
 
-test('a term that is matched only as typed reports the languages in which it was searched', () => {
+test.each([
+  ['Himbeere', 'de', 'noData'],
+  ['Palmöl', 'de', 'noneListed'],
+  ['cerise', 'fr', 'noneListed'],
+])('%s typed in %s gives %s for a French label', (term, language, expected) => {
   const product = buildProduct({ language: 'fr', ingredientsText: 'Sucre, framboises' });
-  expect(checkAlerts(product, { allergens: [], avoidedTerms: ['Himbeere'] }).searchedLanguages).toEqual(['fr']);
-  expect(checkAlerts(product, { allergens: [], avoidedTerms: ['Palmöl'] }).searchedLanguages).toBeUndefined();
+  expect(checkAlerts(product, { allergens: [], avoidedTerms: [term] }, language).status).toBe(expected);
 });
 
 test('an English term is found through the ingredient tags of a label in another language', () => {
@@ -60,7 +65,7 @@ test('an English term is found through the ingredient tags of a label in another
     ingredientsText: 'Sucre, framboises',
     ingredientTags: ['en:raspberry'],
   });
-  expect(checkAlerts(product, { allergens: [], avoidedTerms: ['raspberries'] }).status).toBe('contains');
+  expect(checkAlerts(product, { allergens: [], avoidedTerms: ['raspberries'] }, 'en').status).toBe('contains');
 });
 
 test.each([

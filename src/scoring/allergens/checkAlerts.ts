@@ -1,4 +1,5 @@
 import type { AlertMatch, AlertResult } from '../../types/allergen';
+import type { InterfaceLanguage } from '../../types/language';
 import type { Product } from '../../types/product';
 import type { Settings } from '../../types/settings';
 import { memoizeByReference } from '../../utils/memoizeByReference';
@@ -8,18 +9,23 @@ import { detectAllergens, hasCompleteIngredientTags } from './detectAllergens';
 type AlertSelection = Pick<Settings, 'allergens' | 'avoidedTerms'>;
 
 const NO_DATA_RESULT: AlertResult = { status: 'noData', matches: [] };
+const OTHER_LANGUAGE_RESULT: AlertResult = { ...NO_DATA_RESULT, isOtherLanguage: true };
 
-/** `undefined` when a list declares no language, as a typed one does. */
-function listSearchedLanguages(product: Product): string[] | undefined {
-  if (product.userLabel?.ingredientsText || !product.language) return undefined;
-  const tagLanguages = hasCompleteIngredientTags(product) ? ['en'] : [];
-  return [product.language, ...Object.keys(product.ingredientsTranslations ?? {}), ...tagLanguages];
+/** Whether a word typed in `language` can be found in `product`. A typed list declares no language and counts. */
+function isSearchableIn(product: Product, language: InterfaceLanguage): boolean {
+  if (product.userLabel?.ingredientsText || (product.language ?? language) === language) return true;
+  return (
+    Boolean(product.ingredientsTranslations?.[language]) || (language === 'en' && hasCompleteIngredientTags(product))
+  );
 }
 
-function createAlertCheck({ allergens, avoidedTerms }: AlertSelection): (product: Product) => AlertResult {
+function createAlertCheck({
+  allergens,
+  avoidedTerms,
+}: AlertSelection): (product: Product, language: InterfaceLanguage) => AlertResult {
   const findAvoidedTerms = createAvoidedTermFinder(avoidedTerms);
   const hasLiteralTerm = !avoidedTerms.every(isTranslatedTerm);
-  return memoizeByReference((product: Product): AlertResult => {
+  const matchProduct = memoizeByReference((product: Product): AlertResult => {
     const report = detectAllergens(product);
     const presenceByTerm = findAvoidedTerms(product);
     const matches = (['contains', 'mayContain'] as const).flatMap((status): AlertMatch[] => [
@@ -31,13 +37,13 @@ function createAlertCheck({ allergens, avoidedTerms }: AlertSelection): (product
         .map((term): AlertMatch => ({ subject: { kind: 'avoidedTerm', term }, status })),
     ]);
     if (matches[0]) return { status: matches[0].status, matches };
-    if (!report.hasData) return NO_DATA_RESULT;
-    return {
-      status: 'noneListed',
-      matches,
-      searchedLanguages: hasLiteralTerm ? listSearchedLanguages(product) : undefined,
-    };
+    return report.hasData ? { status: 'noneListed', matches } : NO_DATA_RESULT;
   });
+  return (product, language) => {
+    const result = matchProduct(product);
+    const isUnsearched = result.status === 'noneListed' && hasLiteralTerm && !isSearchableIn(product, language);
+    return isUnsearched ? OTHER_LANGUAGE_RESULT : result;
+  };
 }
 
 const getAlertCheck = memoizeByReference((allergens: AlertSelection['allergens']) =>
@@ -48,7 +54,8 @@ const getAlertCheck = memoizeByReference((allergens: AlertSelection['allergens']
 export function checkAlerts(
   product: Product | undefined,
   { allergens, avoidedTerms }: AlertSelection,
+  language: InterfaceLanguage,
 ): AlertResult | undefined {
   if (allergens.length === 0 && avoidedTerms.length === 0) return undefined;
-  return product ? getAlertCheck(allergens)(avoidedTerms)(product) : NO_DATA_RESULT;
+  return product ? getAlertCheck(allergens)(avoidedTerms)(product, language) : NO_DATA_RESULT;
 }

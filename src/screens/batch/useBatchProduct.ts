@@ -37,7 +37,7 @@ export function useBatchProduct(barcode: string): BatchProduct {
 
   const status = product?.status ?? 'pending';
   const score = computeScore(product, settings.profile);
-  const alertResult = checkAlerts(product, settings);
+  const alertResult = checkAlerts(product, settings, language);
   // "No data" is premature during the lookup; `lookupText` marks the product instead.
   const alerts = status === 'pending' && alertResult?.status === 'noData' ? undefined : alertResult;
   const flaggingProfile = getFlaggingProfile(score);

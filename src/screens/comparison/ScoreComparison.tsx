@@ -28,7 +28,7 @@ export function ScoreComparison({ products, settings }: Props): ReactElement {
   const highestScoring = findHighestScoring(products, settings);
 
   function listAlerts(product: Product): CellLine[] {
-    const alert = checkAlerts(product, settings);
+    const alert = checkAlerts(product, settings, language);
     if (!alert) return [];
     if (alert.matches.length === 0) {
       return [{ text: t(`alerts.status.${alert.status}`), color: ALERT_APPEARANCE[alert.status].tone }];
@@ -70,7 +70,7 @@ export function ScoreComparison({ products, settings }: Props): ReactElement {
           </>
         )}
       />
-      {products.some((product) => checkAlerts(product, settings)) && (
+      {products.some((product) => checkAlerts(product, settings, language)) && (
         <TextComparisonRow label={t('compare.alerts')} products={products} listLines={listAlerts} />
       )}
       <TextComparisonRow label={t('compare.findings')} products={products} listLines={listFindings} />

@@ -27,7 +27,7 @@ export function ExplanationScreen({ navigation, route }: TabScreenProps<'Explana
   const language = useLanguage();
   const product = useProduct(route.params.barcode);
   const profile = useAppSelector((state) => state.settings.profile);
-  const alert = useAppSelector((state) => checkAlerts(product, state.settings));
+  const alert = useAppSelector((state) => checkAlerts(product, state.settings, language));
   const result = computeScore(product, profile);
   return (
     <ScrollScreen title={t('product.explanation.title')} onBack={navigation.goBack}>

@@ -39,7 +39,7 @@ export function useScanDetails({ barcode, scannedAt }: ScanEntry): ScanDetails {
   const language = useLanguage();
   const product = useProduct(barcode);
   const score = useAppSelector((state) => computeScore(product, state.settings.profile));
-  const alerts = useAppSelector((state) => checkAlerts(product, state.settings));
+  const alerts = useAppSelector((state) => checkAlerts(product, state.settings, language));
   const status = useAppSelector((state) => getScanStatus(product, state.lookups[barcode]?.phase === 'loading'));
   const name = getProductName(product, language) ?? formatBarcode(barcode);
   const date = getFormatters(language).formatDateTime(scannedAt);

@@ -79,7 +79,9 @@ export const InventoryRow = memo(function InventoryRow({
             </AppText>
           )}
         </ProductRowLayout>
-        {group.barcode !== undefined && <AlertMark result={checkAlerts(product, { allergens, avoidedTerms })} />}
+        {group.barcode !== undefined && (
+          <AlertMark result={checkAlerts(product, { allergens, avoidedTerms }, language)} />
+        )}
         {flaggingProfile && (
           <WrapRow>
             <Tag tone="warning" icon="alert-circle-outline" label={t(`inventory.profileCaution.${flaggingProfile}`)} />

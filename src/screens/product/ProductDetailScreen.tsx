@@ -5,6 +5,7 @@ import { AlertBanner } from '../../components/AlertBanner';
 import { Chip } from '../../components/Chip';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useProduct } from '../../hooks/useProduct';
 import type { TabScreenProps } from '../../navigation/routes';
 import { checkAlerts } from '../../scoring/allergens/checkAlerts';
@@ -25,11 +26,12 @@ import { SuggestedNameNotice } from './SuggestedNameNotice';
 export function ProductDetailScreen({ navigation, route }: TabScreenProps<'ProductDetail'>): ReactElement {
   const { barcode, expiryDate, isNewScan } = route.params;
   const { t } = useTranslation();
+  const language = useLanguage();
   const dispatch = useAppDispatch();
   const product = useProduct(barcode);
   const progress = useAppSelector((state) => state.lookups[barcode]);
   const result = useAppSelector((state) => computeScore(product, state.settings.profile));
-  const alert = useAppSelector((state) => checkAlerts(product, state.settings));
+  const alert = useAppSelector((state) => checkAlerts(product, state.settings, language));
   const [isEditing, setIsEditing] = useState(false);
 
   const notice = describeLookup(product, progress, t);

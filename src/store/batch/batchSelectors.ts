@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { getLanguage } from '../../i18n';
 import { checkAlerts } from '../../scoring/allergens/checkAlerts';
 import { computeScore } from '../../scoring/computeScore';
 import type { BatchEntry } from '../../types/batchEntry';
@@ -29,7 +30,7 @@ export function getBatchOutcome({ mode, change }: BatchEntry): BatchOutcome {
 
 export function checkBatchProduct(product: Product | undefined, settings: Settings): BatchCheck {
   const { level } = computeScore(product, settings.profile);
-  const alerts = checkAlerts(product, settings);
+  const alerts = checkAlerts(product, settings, getLanguage());
   if (level === 'caution' || alerts?.matches.length) return 'warning';
   return level === 'unknown' || alerts?.status === 'noData' ? 'unchecked' : 'noWarning';
 }

@@ -1,3 +1,4 @@
+import { getLanguage } from '../../i18n';
 import { checkAlerts } from '../../scoring/allergens/checkAlerts';
 import { computeScore } from '../../scoring/computeScore';
 import type { Product } from '../../types/product';
@@ -19,7 +20,7 @@ const listScannedBarcodes = memoizeByReference((scans: UserData['scans']) => [
 export function isRecommendable(product: Product, settings: Settings): boolean {
   const { level, isPartial } = computeScore(product, settings.profile);
   if (isPartial || level === 'unknown' || level === 'caution') return false;
-  return (checkAlerts(product, settings)?.status ?? 'noneListed') === 'noneListed';
+  return (checkAlerts(product, settings, getLanguage())?.status ?? 'noneListed') === 'noneListed';
 }
 
 /** The other products of `category` in the history, most recently scanned first. */
