@@ -9,6 +9,10 @@ export const DEFAULT_UNIT: Unit = 'pcs';
 
 const quantitySchema = z.int().min(0).max(MAX_QUANTITY);
 
+/** The last version of an item whose packs were used up or moved to another item. */
+const tombstoneSchema = z.object({ id: idSchema, updatedAt: timestampSchema });
+export type Tombstone = z.infer<typeof tombstoneSchema>;
+
 /** Packs of one product that share their dates. Several items of one product form an inventory group. */
 export const inventoryItemSchema = z.object({
   id: idSchema,
@@ -28,15 +32,25 @@ export const inventoryItemSchema = z.object({
   lowStockNotified: z.boolean(),
   /** True while a product created without the form has only been added to: undoing every addition then removes it. */
   isProvisional: z.boolean().optional(),
+  /** Removed items of the same product, whose packs a merged backup must not add again. */
+  tombstones: z.array(tombstoneSchema).optional(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
 export type InventoryItem = z.infer<typeof inventoryItemSchema>;
 
 /** The fields that the Inventory Item form saves. */
-export type ItemDraft = Omit<
+export type ItemDraft = Pick<
   InventoryItem,
-  'id' | 'restockCount' | 'notificationIds' | 'lowStockNotified' | 'isProvisional' | 'createdAt' | 'updatedAt'
+  | 'barcode'
+  | 'name'
+  | 'quantity'
+  | 'unit'
+  | 'lowStockThreshold'
+  | 'expiryDate'
+  | 'warrantyEndDate'
+  | 'reminderLeadDays'
+  | 'notes'
 >;
 
 /** A change of quantity, with enough of its item to revert it after the item has been removed. */

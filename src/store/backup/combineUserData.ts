@@ -1,35 +1,15 @@
-import type { InventoryItem } from '../../types/inventoryItem';
 import type { Product } from '../../types/product';
 import { DEFAULT_SETTINGS, type Settings } from '../../types/settings';
 import type { UserData } from '../../types/userData';
 import { foldName } from '../../utils/inventoryGroups';
-import { omitUndefined } from '../../utils/omitUndefined';
-import { buildSlice, getRecordId, type StoredRecord } from '../persistence/collections';
+import { buildSlice } from '../persistence/collections';
+import { mergeInventory } from './mergeInventory';
+import { mergeRecords, reuseIfEqual } from './mergeRecords';
 
 export type RestoreMode = 'merge' | 'replace';
 
 const STATUS_RANKS: Record<Product['status'], number> = { pending: 0, notFound: 1, found: 2 };
 const REJECTED_RANK = 3;
-
-/** Returns `current` when `next` has the same fields, so that storage does not rewrite an unchanged record. */
-function reuseIfEqual<Value extends object>(current: Value, next: Value): Value {
-  const keys = Object.keys({ ...current, ...next }) as (keyof Value)[];
-  return keys.every((key) => current[key] === next[key]) ? current : omitUndefined(next);
-}
-
-function mergeRecords<Value extends StoredRecord>(
-  current: Value[],
-  restored: Value[],
-  mergePair: (current: Value, restored: Value) => Value = (record) => record,
-): Value[] {
-  const recordsById = new Map(current.map((record) => [getRecordId(record), record]));
-  for (const record of restored) {
-    const id = getRecordId(record);
-    const currentRecord = recordsById.get(id);
-    recordsById.set(id, currentRecord ? mergePair(currentRecord, record) : record);
-  }
-  return [...recordsById.values()];
-}
 
 /** The elements of `restored` whose text, ignoring case and accents, no element of `current` has. */
 function filterNewTexts<Value>(current: Value[], restored: Value[], getText: (value: Value) => string): Value[] {
@@ -52,18 +32,6 @@ function mergeProduct(current: Product, restored: Product): Product {
     userType: newer.userType ?? older.userType,
     userLabel: newer.userLabel ?? older.userLabel,
     editedAt: newer.editedAt,
-  });
-}
-
-function mergeItem(current: InventoryItem, restored: InventoryItem): InventoryItem {
-  const [newer, older] = restored.updatedAt > current.updatedAt ? [restored, current] : [current, restored];
-  // `expiryDate` is not filled in from `older`: an undated item may be a later purchase under the same id.
-  return reuseIfEqual(current, {
-    ...newer,
-    notes: newer.notes ?? older.notes,
-    warrantyEndDate: newer.warrantyEndDate ?? older.warrantyEndDate,
-    lowStockThreshold: newer.lowStockThreshold ?? older.lowStockThreshold,
-    notificationIds: current.notificationIds,
   });
 }
 
@@ -102,7 +70,7 @@ export function combineUserData(current: UserData, restored: UserData, mode: Res
     settings: mergeSettings(current, restored.settings),
     products: buildSlice('products', products),
     scans: buildSlice('scans', mergeRecords(current.scans, restored.scans)),
-    inventory: mergeRecords(current.inventory, inventory, mergeItem),
+    inventory: mergeInventory(current.inventory, inventory),
     shoppingLines: mergeRecords(current.shoppingLines, newLines),
     // Undoing a batch entry is only correct against the inventory that it changed.
     batch: current.inventory.length + current.batch.length === 0 ? restored.batch : current.batch,

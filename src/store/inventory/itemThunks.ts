@@ -35,7 +35,11 @@ export function saveItem(draft: ItemDraft, { itemId, groupKey }: SaveTarget = {}
     const joinedGroup = draftKey === ownGroup?.key ? undefined : selectGroup(state, draftKey);
 
     const { id, createdAt } = storedItem ?? createItemIdentity();
-    const item = { ...createItem(draft, { id, createdAt }), notificationIds: storedItem?.notificationIds ?? [] };
+    const item = {
+      ...createItem(draft, { id, createdAt }),
+      notificationIds: storedItem?.notificationIds ?? [],
+      tombstones: storedItem?.tombstones,
+    };
     // The form did not show the threshold of `joinedGroup`, so an empty field does not clear it.
     const lowStockThreshold = draft.lowStockThreshold ?? joinedGroup?.threshold;
     const items = confirmItems(mergeItem([...(ownGroup?.items ?? []), ...(joinedGroup?.items ?? [])], item)).map(
@@ -53,6 +57,7 @@ export function saveItem(draft: ItemDraft, { itemId, groupKey }: SaveTarget = {}
 export function deleteItem(itemId: string): AppThunk {
   return (dispatch, getState) => {
     const group = selectGroupOfItem(getState(), itemId);
-    if (group) dispatch(replaceItems({ group, items: group.items.filter(({ id }) => id !== itemId) }));
+    if (!group) return;
+    dispatch(replaceItems({ group, items: group.items.filter(({ id }) => id !== itemId), deletedId: itemId }));
   };
 }

@@ -2,12 +2,15 @@ import uuid from 'react-native-uuid';
 import { inventoryItemSchema, type InventoryItem } from '../../types/inventoryItem';
 import { buildGroup, type InventoryGroup } from '../../utils/inventoryGroups';
 import { removeEmptyItems, type ItemIdentity } from '../../utils/packOperations';
+import { addTombstones, recordRemoval } from '../../utils/tombstones';
 import { itemsChanged } from './inventorySlice';
 
 interface GroupReplacement {
   /** `undefined` for a new product. */
   group: InventoryGroup | undefined;
   items: readonly InventoryItem[];
+  /** An item that the user deleted. It gets no tombstone, so that merging a backup restores it. */
+  deletedId?: string;
 }
 
 const ITEM_FIELDS = inventoryItemSchema.keyof().options;
@@ -38,12 +41,26 @@ export function replaceItems(...replacements: GroupReplacement[]): ReturnType<ty
       lowStockNotified,
     }));
   });
+  const [firstItem, ...otherItems] = nextItems.map(
+    (item): InventoryItem =>
+      previousItems.find((previous) => ITEM_FIELDS.every((field) => previous[field] === item[field])) ?? {
+        ...item,
+        updatedAt,
+      },
+  );
+  const removedItems = previousItems.filter(({ id }) => !nextItems.some((item) => item.id === id));
+  // Tombstones leave `updatedAt` unchanged, so that they do not outrank an edit of that item on another device.
+  const successor =
+    firstItem &&
+    removedItems.reduce(
+      (item, removedItem) =>
+        replacements.some(({ deletedId }) => deletedId === removedItem.id)
+          ? addTombstones(item, removedItem.tombstones)
+          : recordRemoval(item, removedItem),
+      firstItem,
+    );
   return itemsChanged({
-    savedItems: nextItems
-      .filter(
-        (item) => !previousItems.some((previous) => ITEM_FIELDS.every((field) => previous[field] === item[field])),
-      )
-      .map((item) => ({ ...item, updatedAt })),
-    removedIds: previousItems.map(({ id }) => id).filter((id) => !nextItems.some((item) => item.id === id)),
+    savedItems: successor ? [successor, ...otherItems].filter((item) => !previousItems.includes(item)) : [],
+    removedIds: removedItems.map(({ id }) => id),
   });
 }
