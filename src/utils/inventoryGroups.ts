@@ -2,7 +2,6 @@ import type { CalendarDate } from '../types/fields';
 import type { InventoryItem } from '../types/inventoryItem';
 import type { InterfaceLanguage } from '../types/language';
 import type { Product } from '../types/product';
-import { foldText } from './foldText';
 import { memoizeByReference } from './memoizeByReference';
 import { getProductName } from './productFields';
 
@@ -34,9 +33,10 @@ interface InventoryIndex {
 /** Sorts after every calendar date. */
 const UNDATED_SORT_KEY = '~';
 
-/** Removes case, accents and repeated spaces from `name`, for comparison. */
+/** Removes case and repeated spaces from `name`, for comparison. Accents stay, since "pâte" is not "pâté". */
 export function foldName(name: string): string {
-  return foldText(name).trim().replace(/\s+/g, ' ');
+  // Upper case also equates "ß" with "SS", and the Turkish "ı" with "I".
+  return name.normalize().toUpperCase().replace(/İ/g, 'I').trim().replace(/\s+/g, ' ');
 }
 
 export function getGroupKey({ barcode, name, unit }: Pick<InventoryItem, 'barcode' | 'name' | 'unit'>): string {

@@ -11,10 +11,22 @@ const listNames = (groups) => groups.map((group) => group.name);
 test('items without a barcode are grouped by folded name and unit', () => {
   const groups = buildGroups(
     { name: 'Crème  fraîche' },
-    { name: 'creme fraiche' },
-    { name: 'Crème fraîche', unit: 'g' },
+    { name: 'crème fraîche' },
+    { name: 'Crème fraîche', unit: 'jar' },
   );
-  expect(groups.map((group) => `${group.total} ${group.unit}`).sort()).toEqual(['1 g', '2 pcs']);
+  expect(groups.map((group) => `${group.total} ${group.unit}`).sort()).toEqual(['1 jar', '2 pcs']);
+});
+
+test.each([
+  ['Pâte', 'Pâté', 2],
+  ['Sıra', 'Şıra', 2],
+  ['Pâté', ' PÂTÉ ', 1],
+  ['Pâté', 'Pa\u0302te\u0301', 1],
+  ['İncir', 'incir', 1],
+  ['Ispanak', 'ıspanak', 1],
+  ['Soße', 'SOSSE', 1],
+])('the names %j and %j form %i group(s)', (first, second, expectedCount) => {
+  expect(buildGroups({ name: first }, { name: second })).toHaveLength(expectedCount);
 });
 
 test('the soonest expiry sorts first, then undated and then finished products', () => {

@@ -62,6 +62,13 @@ test('a typed line with the name of a product is one line that restocks that pro
   expect(getState()).toMatchObject({ inventory: [{ barcode: BARCODE, quantity: 1 }], shoppingLines: [] });
 });
 
+test('a typed line that differs from a product by an accent is a separate line', async () => {
+  const { dispatch, listEntries } = await startShopping({ name: 'Pâte', quantity: 0 });
+  expect(parseLineText('Pâté', listEntries())).toEqual({ kind: 'valid', text: 'Pâté' });
+  dispatch(addShoppingLine('Pâté'));
+  expect(listEntries().map(({ name }) => name)).toEqual(['Pâté', 'Pâte']);
+});
+
 test('the number chosen for a product is suggested again', async () => {
   const { dispatch, listEntries } = await startShopping({ expiryDate: YESTERDAY });
   dispatch(setEntryCount(listEntries()[0], 2));

@@ -176,6 +176,16 @@ describe('combining', () => {
     expect(merge({ inventory: [newer] }, { inventory: [older] }).inventory).toEqual(expected);
   });
 
+  test('merge skips a shopping line that differs only in case, and keeps one with other accents', () => {
+    const [line, ...restoredLines] = ['Pâte', 'pâte', 'Pâté'].map((text, index) => ({
+      id: `line-${index}`,
+      text,
+      createdAt: EARLIER,
+    }));
+    const { shoppingLines } = merge({ shoppingLines: [line] }, { shoppingLines: restoredLines });
+    expect(shoppingLines.map(({ text }) => text)).toEqual(['Pâte', 'Pâté']);
+  });
+
   test('merge interleaves scans, newest first', () => {
     const [first, second, third, fourth] = data.scans;
     expect(merge({ scans: [second, fourth] }, { scans: [first, second, third] }).scans).toEqual(data.scans);

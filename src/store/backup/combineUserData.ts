@@ -1,6 +1,7 @@
 import type { Product } from '../../types/product';
 import { DEFAULT_SETTINGS, type Settings } from '../../types/settings';
 import type { UserData } from '../../types/userData';
+import { foldText } from '../../utils/foldText';
 import { foldName } from '../../utils/inventoryGroups';
 import { buildSlice } from '../persistence/collections';
 import { mergeInventory } from './mergeInventory';
@@ -11,10 +12,10 @@ export type RestoreMode = 'merge' | 'replace';
 const STATUS_RANKS: Record<Product['status'], number> = { pending: 0, notFound: 1, found: 2 };
 const REJECTED_RANK = 3;
 
-/** The elements of `restored` whose text, ignoring case and accents, no element of `current` has. */
-function filterNewTexts<Value>(current: Value[], restored: Value[], getText: (value: Value) => string): Value[] {
-  const currentTexts = new Set(current.map((value) => foldName(getText(value))));
-  return restored.filter((value) => !currentTexts.has(foldName(getText(value))));
+/** The elements of `restored` whose key no element of `current` has. */
+function filterNewValues<Value>(current: Value[], restored: Value[], getKey: (value: Value) => string): Value[] {
+  const currentKeys = new Set(current.map(getKey));
+  return restored.filter((value) => !currentKeys.has(getKey(value)));
 }
 
 function rankFetchedData(product: Product): number {
@@ -52,7 +53,7 @@ function mergeSettings({ settings: current, inventory }: UserData, restored: Set
       lowStockAlerts: chooseValue('lowStockAlerts'),
     }),
     allergens: [...new Set([...current.allergens, ...restored.allergens])],
-    avoidedTerms: [...current.avoidedTerms, ...filterNewTexts(current.avoidedTerms, restored.avoidedTerms, String)],
+    avoidedTerms: [...current.avoidedTerms, ...filterNewValues(current.avoidedTerms, restored.avoidedTerms, foldText)],
   };
 }
 
@@ -65,7 +66,7 @@ export function combineUserData(current: UserData, restored: UserData, mode: Res
   }
 
   const products = mergeRecords(Object.values(current.products), Object.values(restored.products), mergeProduct);
-  const newLines = filterNewTexts(current.shoppingLines, restored.shoppingLines, (line) => line.text);
+  const newLines = filterNewValues(current.shoppingLines, restored.shoppingLines, (line) => foldName(line.text));
   return {
     settings: mergeSettings(current, restored.settings),
     products: buildSlice('products', products),
