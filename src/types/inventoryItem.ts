@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { MAX_QUANTITY, MAX_REMINDER_LEAD_DAYS } from '../config/limits';
 import { barcodeSchema, calendarDateSchema, idSchema, timestampSchema } from './fields';
 
-/** The units that the form offers. A stored `unit` can be any text. */
-export const UNITS = ['pcs', 'pack', 'bottle', 'can', 'jar', 'box', 'bag', 'roll', 'kg', 'g', 'l', 'ml'] as const;
+/** The units that the form offers: no weights or volumes, since a scan counts one. A stored `unit` can be any text. */
+export const UNITS = ['pcs', 'pack', 'bottle', 'can', 'jar', 'box', 'bag', 'roll'] as const;
 export type Unit = (typeof UNITS)[number];
 export const DEFAULT_UNIT: Unit = 'pcs';
 

@@ -1,4 +1,4 @@
-import { getButton, openApp, openTab } from './support/actions';
+import { enterBarcode, getButton, getVisibleText, openApp, openTab } from './support/actions';
 import { checkScreen } from './support/checkScreen';
 import { expect, test } from './support/fixtures';
 import {
@@ -55,6 +55,23 @@ test('each date of a product can be added, cleared and deleted', async ({ page }
   await checkScreen(page, 'item-delete');
   await getButton(page, 'Delete').click();
   await expect(getInventoryRow(page, 'Beans').getByText('1 piece', { exact: true })).toBeVisible();
+});
+
+test('only countable units are offered, and added packs keep the unit at home', async ({ page, productApi }) => {
+  productApi.addProduct('4006381333931', { product_name: 'Plain flour' });
+  await openApp(page);
+  await enterBarcode(page, '4006381333931');
+  await getButton(page, 'Add to inventory').click();
+  const expectedUnits = ['Pieces', 'Packs', 'Bottles', 'Cans', 'Jars', 'Boxes', 'Bags', 'Rolls'];
+  await expect(getItemField(page, 'unit').getByRole('option')).toHaveText(expectedUnits);
+  await submitItemForm(page, { quantity: 2, unit: 'Packs' });
+  await getButton(page, 'Add to inventory').click();
+  await expect(getVisibleText(page, 'At home: 2 packs')).toBeVisible();
+  await expect(getItemField(page, 'unit')).toHaveCount(0);
+  await checkScreen(page, 'item-fixed-unit');
+  await submitItemForm(page);
+  await expect(getVisibleText(page, '3 packs at home')).toBeVisible();
+  await checkScreen(page, 'product-at-home');
 });
 
 for (const [timezoneId, offset] of [

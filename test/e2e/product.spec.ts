@@ -176,5 +176,5 @@ test('Product Detail shows the alert above the score and explains each part', as
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(BARCODE);
   await getButton(page, 'Add to inventory').click();
   await getButton(page, 'Save').click();
-  await expect(getVisibleText(page, '1 at home')).toBeVisible();
+  await expect(getVisibleText(page, '1 piece at home')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { deleteItem, saveItem } from '../../src/store/inventory/itemThunks';
-import { startInventory } from './startInventory';
+import { BARCODE, startInventory } from './startInventory';
 
 const MILK = { barcode: undefined, name: 'Milk', quantity: 1, unit: 'pcs', reminderLeadDays: 3 };
 
@@ -10,6 +10,12 @@ test('name, unit and threshold apply to every date of the product', async () => 
   expect(getState().inventory).toMatchObject([productFields, { ...productFields, expiryDate: '2027-03-23' }]);
   dispatch(saveItem(MILK, { itemId: 'first' }));
   expect(getState().inventory.map((item) => item.lowStockThreshold)).toEqual([undefined, undefined]);
+});
+
+test.each([{ groupKey: BARCODE }, {}])('adding to existing stock with target %j keeps its unit', async (target) => {
+  const { dispatch, getGroups } = await startInventory({ quantity: 2, unit: 'pack' });
+  dispatch(saveItem({ ...MILK, barcode: BARCODE, unit: 'box' }, target));
+  expect(getGroups()).toMatchObject([{ total: 3, unit: 'pack' }]);
 });
 
 test('a new item joins the product of the same name and keeps its threshold and notes', async () => {

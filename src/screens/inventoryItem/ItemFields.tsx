@@ -1,8 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { DateField } from '../../components/DateField';
+import { FieldFrame } from '../../components/FieldFrame';
 import { PickerField } from '../../components/PickerField';
 import { QuickDateChoices } from '../../components/QuickDateChoices';
 import { TextField } from '../../components/TextField';
@@ -17,12 +19,21 @@ interface Props {
   values: ItemFormValues;
   /** Offered beside `UNITS`, since a restored item can have any unit. */
   initialUnit: string;
+  /** True while adding to existing stock, which is already counted in `initialUnit`. */
+  isUnitFixed: boolean;
   hasProduct: boolean;
   getErrorText: (field: ItemFormField) => string | undefined;
   onChange: (field: ItemFormField, value: string) => void;
 }
 
-export function ItemFields({ values, initialUnit, hasProduct, getErrorText, onChange }: Props): ReactElement {
+export function ItemFields({
+  values,
+  initialUnit,
+  isUnitFixed,
+  hasProduct,
+  getErrorText,
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
 
@@ -64,15 +75,23 @@ export function ItemFields({ values, initialUnit, hasProduct, getErrorText, onCh
             <TextField {...getTextProps('quantity')} inputMode="numeric" />
           </View>
           <View style={styles.column}>
-            <PickerField
-              label={t('inventory.fields.unit')}
-              options={[...new Set([...UNITS, initialUnit])].map((unit) => ({
-                value: unit,
-                label: getUnitName(unit, t),
-              }))}
-              value={values.unit}
-              onChange={(unit) => onChange('unit', unit)}
-            />
+            {isUnitFixed ? (
+              <FieldFrame label={t('inventory.fields.unit')}>
+                <View style={styles.fixedUnit}>
+                  <AppText>{getUnitName(initialUnit, t)}</AppText>
+                </View>
+              </FieldFrame>
+            ) : (
+              <PickerField
+                label={t('inventory.fields.unit')}
+                options={[...new Set([...UNITS, initialUnit])].map((unit) => ({
+                  value: unit,
+                  label: getUnitName(unit, t),
+                }))}
+                value={values.unit}
+                onChange={(unit) => onChange('unit', unit)}
+              />
+            )}
           </View>
         </View>
         {renderDateField('expiryDate', 'expiry')}
@@ -96,5 +115,6 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.cardGap },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.rowGap },
   column: { flexGrow: 1, flexBasis: 130 },
+  fixedUnit: { minHeight: 50, justifyContent: 'center' },
   date: { gap: 4 },
 });

@@ -103,6 +103,7 @@ export function ItemForm({ source, onBack, onSelectItem, onOpenProduct }: Props)
       <ItemFields
         values={values}
         initialUnit={initialValues.unit}
+        isUnitFixed={group !== undefined && item === undefined}
         hasProduct={barcode !== undefined}
         getErrorText={getErrorText}
         onChange={(field, value) => setEdits((previousEdits) => ({ ...previousEdits, [field]: value }))}

@@ -6,7 +6,8 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { selectQuantityAtHome } from '../../store/inventory/inventorySelectors';
+import { describeQuantity } from '../../i18n/inventoryText';
+import { selectGroup } from '../../store/inventory/inventorySelectors';
 
 interface Props {
   barcode: string;
@@ -15,14 +16,15 @@ interface Props {
 
 export function InventoryAction({ barcode, onAdd }: Props): ReactElement {
   const { t } = useTranslation();
-  const count = useAppSelector((state) => selectQuantityAtHome(state, barcode));
-  const color = count > 0 ? 'default' : 'secondary';
+  const group = useAppSelector((state) => selectGroup(state, barcode));
+  const quantity = group?.total ? describeQuantity(group.total, group.unit, t) : undefined;
+  const color = quantity ? 'default' : 'secondary';
   return (
     <Card style={styles.card}>
       <View style={styles.quantity}>
-        <Icon name={count > 0 ? 'home' : 'home-outline'} size={18} color={color} />
+        <Icon name={quantity ? 'home' : 'home-outline'} size={18} color={color} />
         <AppText variant="label" color={color} style={styles.label}>
-          {count > 0 ? t('product.inventory.atHome', { count }) : t('product.inventory.noneAtHome')}
+          {quantity ? t('product.inventory.atHome', { quantity }) : t('product.inventory.noneAtHome')}
         </AppText>
       </View>
       <Button

@@ -24,14 +24,15 @@ function mergeItem(items: readonly InventoryItem[], item: InventoryItem): readon
   return upsertItem(otherItems, equalItem ? { ...equalItem, quantity: equalItem.quantity + item.quantity } : item);
 }
 
-/** Saves `draft`, and applies its name, unit and threshold to every item of the product. */
+/** Saves `draft`, and applies its name, unit and threshold to the whole product. An added item keeps the product's unit. */
 export function saveItem(draft: ItemDraft, { itemId, groupKey }: SaveTarget = {}): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
     const storedItem = selectItem(state, itemId);
     const ownGroup =
       selectGroupOfItem(state, itemId) ?? (groupKey === undefined ? undefined : selectGroup(state, groupKey));
-    const draftKey = getGroupKey(draft);
+    const unit = storedItem ? draft.unit : (ownGroup ?? selectGroup(state, getGroupKey(draft)) ?? draft).unit;
+    const draftKey = getGroupKey({ ...draft, unit });
     const joinedGroup = draftKey === ownGroup?.key ? undefined : selectGroup(state, draftKey);
 
     const { id, createdAt } = storedItem ?? createItemIdentity();
@@ -43,7 +44,7 @@ export function saveItem(draft: ItemDraft, { itemId, groupKey }: SaveTarget = {}
     // The form did not show the threshold of `joinedGroup`, so an empty field does not clear it.
     const lowStockThreshold = draft.lowStockThreshold ?? joinedGroup?.threshold;
     const items = confirmItems(mergeItem([...(ownGroup?.items ?? []), ...(joinedGroup?.items ?? [])], item)).map(
-      (member) => ({ ...member, name: draft.name, unit: draft.unit, lowStockThreshold }),
+      (member) => ({ ...member, name: draft.name, unit, lowStockThreshold }),
     );
     dispatch(
       joinedGroup
