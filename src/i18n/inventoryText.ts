@@ -18,16 +18,18 @@ export function describeQuantity(count: number, unit: string, t: TFunction): str
   return isKnownUnit(unit) ? t(`inventory.quantity.${unit}`, { count }) : `${count} ${unit}`.trim();
 }
 
-/** For example "3 packs · 23 Mar 2027". */
+/** For example "3 packs · 23 Mar 2027" or "1 piece · warranty until 2 Jan 2029". */
 export function describePack(
-  { quantity: count, unit, expiryDate }: InventoryItem,
+  { quantity: count, unit, expiryDate, warrantyEndDate }: InventoryItem,
   language: InterfaceLanguage,
   t: TFunction,
 ): string {
   const quantity = describeQuantity(count, unit, t);
-  return expiryDate
-    ? t('inventory.datedPack', { quantity, date: getFormatters(language).formatDate(expiryDate) })
-    : t('inventory.undatedPack', { quantity });
+  const { formatDate } = getFormatters(language);
+  const date = expiryDate && formatDate(expiryDate);
+  if (!warrantyEndDate) return t(date ? 'inventory.datedPack' : 'inventory.undatedPack', { quantity, date });
+  const warrantyDate = formatDate(warrantyEndDate);
+  return t(date ? 'inventory.datedWarrantyPack' : 'inventory.warrantyPack', { quantity, date, warrantyDate });
 }
 
 export function describeCountdown(kind: CountdownKind, date: CalendarDate, today: CalendarDate, t: TFunction): string {

@@ -57,6 +57,18 @@ test('each date of a product can be added, cleared and deleted', async ({ page }
   await expect(getInventoryRow(page, 'Beans').getByText('1 piece', { exact: true })).toBeVisible();
 });
 
+test('items of one product are told apart by their warranties', async ({ page }) => {
+  await openApp(page);
+  await addItem(page, { name: 'Phone', warrantyEndDate: '2040-03-01' });
+  await addItem(page, { name: 'Phone', warrantyEndDate: '2041-04-02' });
+  await expect(getInventoryRow(page)).toHaveText([/warranty until 1 Mar 2040\s1 piece · warranty until 2 Apr 2041/]);
+  await checkScreen(page, 'inventory-warranties');
+  await openItem(page, 'Phone');
+  await getButton(page, '1 piece · warranty until 2 Apr 2041').click();
+  await expect(getItemField(page, 'warrantyEndDate')).toHaveValue('2041-04-02');
+  await checkScreen(page, 'item-warranties');
+});
+
 test('only countable units are offered, and added packs keep the unit at home', async ({ page, productApi }) => {
   productApi.addProduct('4006381333931', { product_name: 'Plain flour' });
   await openApp(page);

@@ -61,6 +61,8 @@ export const InventoryRow = memo(function InventoryRow({
     stockedItems.length > 1
       ? stockedItems.map((item) => describePack(item, language, t)).join('\n')
       : group.expiryDate && formatDate(group.expiryDate);
+  const isWarrantyListed =
+    stockedItems.length > 1 && stockedItems.some((item) => item.warrantyEndDate === warrantyEndDate);
   const openItem = (): void => onOpen(group.items[0].id);
 
   return (
@@ -73,7 +75,7 @@ export const InventoryRow = memo(function InventoryRow({
               {dates}
             </AppText>
           )}
-          {warrantyEndDate && (
+          {warrantyEndDate && !isWarrantyListed && (
             <AppText variant="caption" color="secondary">
               {t('inventory.warrantyUntil', { date: formatDate(warrantyEndDate) })}
             </AppText>
