@@ -3,29 +3,21 @@ import { View } from 'react-native';
 import { defineStyles } from '../theme/defineStyles';
 import { RADII } from '../theme/metrics';
 import { AppText } from './AppText';
-import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 
 interface Props {
   /** The quantity with its unit. */
   text: string;
-  decreaseIcon?: IconName;
   decreaseLabel: string;
   increaseLabel: string;
   onStep: (delta: 1 | -1) => void;
 }
 
-export function QuantityStepper({
-  text,
-  decreaseIcon = 'remove',
-  decreaseLabel,
-  increaseLabel,
-  onStep,
-}: Props): ReactElement {
+export function QuantityStepper({ text, decreaseLabel, increaseLabel, onStep }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.stepper}>
-      <IconButton icon={decreaseIcon} variant="plain" accessibilityLabel={decreaseLabel} onPress={() => onStep(-1)} />
+      <IconButton icon="remove" variant="plain" accessibilityLabel={decreaseLabel} onPress={() => onStep(-1)} />
       <AppText variant="label" style={styles.text}>
         {text}
       </AppText>

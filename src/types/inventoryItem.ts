@@ -24,6 +24,8 @@ export const inventoryItemSchema = z.object({
   lowStockThreshold: quantitySchema.optional(),
   /** How many the user last chose to buy on the shopping list. */
   restockCount: quantitySchema.min(1).optional(),
+  /** True from the removal of the product's automatic shopping line until its stock is sufficient again. */
+  isRestockDismissed: z.boolean().optional(),
   expiryDate: calendarDateSchema.optional(),
   warrantyEndDate: calendarDateSchema.optional(),
   reminderLeadDays: z.int().min(0).max(MAX_REMINDER_LEAD_DAYS),

@@ -20,6 +20,7 @@ export interface InventoryGroup {
   /** True when `total` is at or below `threshold`. */
   isLow: boolean;
   lowStockNotified: boolean;
+  isRestockDismissed: boolean;
   /** The soonest expiry date among the items in stock. */
   expiryDate: CalendarDate | undefined;
 }
@@ -99,6 +100,7 @@ export function buildGroup(unsortedItems: readonly InventoryItem[]): InventoryGr
     threshold,
     isLow: threshold !== undefined && total <= threshold,
     lowStockNotified,
+    isRestockDismissed: unsortedItems.every((item) => item.isRestockDismissed),
     expiryDate: total > 0 ? firstItem.expiryDate : undefined,
   };
 }

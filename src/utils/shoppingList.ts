@@ -30,6 +30,12 @@ export function getShortfall(group: InventoryGroup, today: CalendarDate): number
   return Math.max(0, Math.min((group.threshold ?? 0) + 1, MAX_QUANTITY) - usableCount);
 }
 
+/** Whether `group` has an automatic line. A warranty marks a durable good, unless the user has set a threshold. */
+export function needsRestock(group: InventoryGroup, today: CalendarDate): boolean {
+  if (group.isRestockDismissed || getShortfall(group, today) === 0) return false;
+  return group.threshold !== undefined || !group.items.some((item) => item.warrantyEndDate);
+}
+
 function getReason(group: InventoryGroup, today: CalendarDate): ShoppingEntry['reason'] {
   if (group.total === 0) return 'finished';
   return hasExpiredStock(group, today) ? 'expired' : 'low';
@@ -55,11 +61,10 @@ export function buildShoppingList(
   const derivedEntries: ShoppingEntry[] = [];
 
   for (const group of groups) {
-    const shortfall = getShortfall(group, today);
+    const reason = needsRestock(group, today) ? getReason(group, today) : undefined;
     const typedEntry = lines.length > 0 ? typedEntriesByName.get(foldName(getName(group))) : undefined;
-    if (shortfall === 0 && !typedEntry) continue;
-    const reason = shortfall > 0 ? getReason(group, today) : undefined;
-    const count = group.items[0].restockCount ?? Math.max(1, shortfall);
+    if (!reason && !typedEntry) continue;
+    const count = group.items[0].restockCount ?? Math.max(1, getShortfall(group, today));
     const fields = { name: getName(group), unit: group.unit, count, reason, group };
     if (typedEntry && !typedEntry.group) Object.assign(typedEntry, fields, { count: typedEntry.line?.count ?? count });
     else if (reason) derivedEntries.push({ key: group.key, ...fields });

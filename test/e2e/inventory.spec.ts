@@ -140,3 +140,20 @@ test('the shopping list derives lines, takes typed ones, restocks with undo and 
   await expect(getInventoryRow(page, 'Nappies')).toContainText('3 packs');
   await expect(getInventoryRow(page)).toHaveCount(2);
 });
+
+test('the shopping list omits a finished warranty item, and a dismissed line stays off it', async ({ page }) => {
+  await addItem(page, { name: 'Drill', quantity: 0, warrantyEndDate: '2029-03-10' });
+  await addItem(page, { name: 'Rice', quantity: 0, threshold: 2 });
+  await getButton(page, 'Shopping list').click();
+  await getButton(page, 'Remove Rice').click();
+  await expect(getVisibleText(page, 'Rice: off the list, still in your inventory.')).toBeVisible();
+  await getButton(page, 'Undo').click();
+  await expect(page.getByRole('checkbox')).toHaveText([/Rice/]);
+  await getButton(page, 'Remove Rice').click();
+  await checkScreen(page, 'shopping-dismissed');
+  await page.reload();
+  await openTab(page, 'Inventory');
+  await expect(getInventoryRow(page)).toHaveCount(2);
+  await getButton(page, 'Shopping list').click();
+  await expect(getVisibleText(page, 'Nothing to buy')).toBeVisible();
+});

@@ -1,5 +1,13 @@
-import { consumePack } from '../../src/store/inventory/packThunks';
-import { addShoppingLine, restockEntry, revertRestock, setEntryCount } from '../../src/store/shopping/shoppingThunks';
+import { saveItem } from '../../src/store/inventory/itemThunks';
+import { addPack, consumePack } from '../../src/store/inventory/packThunks';
+import {
+  addShoppingLine,
+  dismissEntry,
+  restockEntry,
+  revertDismissal,
+  revertRestock,
+  setEntryCount,
+} from '../../src/store/shopping/shoppingThunks';
 import { buildShoppingList, parseLineText } from '../../src/utils/shoppingList';
 import { BARCODE, startInventory } from './startInventory';
 
@@ -41,6 +49,52 @@ test.each([
 test('an expired pack beside enough fresh stock makes no line', async () => {
   const { listEntries } = await startShopping({ expiryDate: YESTERDAY }, { expiryDate: '2027-03-10' });
   expect(listEntries()).toEqual([]);
+});
+
+test('a finished product with a warranty is listed only if it has a threshold', async () => {
+  const pack = { barcode: undefined, quantity: 0, warrantyEndDate: '2029-01-01' };
+  const { listEntries } = await startShopping(
+    { ...pack, name: 'Drill' },
+    { ...pack, name: 'Bulb', lowStockThreshold: 0 },
+  );
+  expect(listEntries()).toMatchObject([{ name: 'Bulb' }]);
+});
+
+test.each([
+  ['finished', { quantity: 0 }],
+  ['low', { quantity: 1, lowStockThreshold: 3 }],
+  ['expired', { quantity: 2, expiryDate: '2020-01-01' }],
+])('dismissing a product that is %s keeps the item, and undo lists it again', async (reason, pack) => {
+  const { dispatch, getState, listEntries } = await startShopping(pack);
+  const [entry] = listEntries();
+  dispatch(dismissEntry(entry));
+  expect(listEntries()).toEqual([]);
+  expect(getState().inventory).toMatchObject([pack]);
+  dispatch(revertDismissal(entry));
+  expect(listEntries()).toMatchObject([{ reason, count: entry.count }]);
+});
+
+test('a dismissal lasts through edits and a partial restock, until the product runs short again', async () => {
+  const draft = { barcode: BARCODE, name: '', unit: 'pcs', quantity: 1, lowStockThreshold: 1, reminderLeadDays: 3 };
+  const { dispatch, listEntries } = await startShopping({ ...draft, id: 'milk' });
+  dispatch(dismissEntry(listEntries()[0]));
+  const edit = saveItem({ ...draft, notes: 'Whole' }, { itemId: 'milk' });
+  for (const action of [edit, consumePack(BARCODE), addPack(draft), addPack(draft)]) {
+    dispatch(action);
+    expect(listEntries()).toEqual([]);
+  }
+  dispatch(consumePack(BARCODE));
+  expect(listEntries()).toMatchObject([{ reason: 'low' }]);
+});
+
+test('one dismissal removes a line that is both typed and automatic', async () => {
+  const { dispatch, listEntries } = await startShopping({ quantity: 0 });
+  dispatch(addShoppingLine('milk'));
+  const [entry] = listEntries();
+  dispatch(dismissEntry(entry));
+  expect(listEntries()).toEqual([]);
+  dispatch(revertDismissal(entry));
+  expect(listEntries()).toMatchObject([{ reason: 'finished', line: { text: 'milk' } }]);
 });
 
 test('a ticked typed line becomes an item, and undo restores the line and removes the item', async () => {

@@ -7,7 +7,7 @@ import { defineStyles } from '../../theme/defineStyles';
 import { RADII } from '../../theme/metrics';
 import type { CalendarDate } from '../../types/fields';
 import { groupInventory } from '../../utils/inventoryGroups';
-import { getShortfall } from '../../utils/shoppingList';
+import { needsRestock } from '../../utils/shoppingList';
 
 interface Props {
   today: CalendarDate;
@@ -20,7 +20,7 @@ export function ShoppingListButton({ today, onPress }: Props): ReactElement {
   const styles = useStyles();
   const hasLines = useAppSelector(
     ({ inventory, shoppingLines }) =>
-      shoppingLines.length > 0 || groupInventory(inventory).some((group) => getShortfall(group, today) > 0),
+      shoppingLines.length > 0 || groupInventory(inventory).some((group) => needsRestock(group, today)),
   );
   return (
     <View>

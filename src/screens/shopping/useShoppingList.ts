@@ -5,10 +5,14 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useToday } from '../../hooks/useToday';
 import { describeQuantity } from '../../i18n/inventoryText';
-import { shoppingLineRemoved, shoppingLineSaved } from '../../store/shopping/shoppingLinesSlice';
-import { restockEntry, revertRestock, setEntryCount } from '../../store/shopping/shoppingThunks';
+import {
+  dismissEntry,
+  restockEntry,
+  revertDismissal,
+  revertRestock,
+  setEntryCount,
+} from '../../store/shopping/shoppingThunks';
 import type { CalendarDate } from '../../types/fields';
-import type { ShoppingLine } from '../../types/shoppingLine';
 import { getGroupProduct, hasExpiredStock } from '../../utils/inventoryFilters';
 import { getItemName, groupInventory } from '../../utils/inventoryGroups';
 import { buildShoppingList, getShortfall, type ShoppingEntry } from '../../utils/shoppingList';
@@ -18,7 +22,7 @@ interface ShoppingList {
   entries: ShoppingEntry[];
   tickEntry: (entry: ShoppingEntry) => void;
   changeCount: (entry: ShoppingEntry, count: number) => void;
-  removeLine: (line: ShoppingLine) => void;
+  removeLine: (entry: ShoppingEntry) => void;
   shareList: () => Promise<void>;
 }
 
@@ -59,11 +63,11 @@ export function useShoppingList(): ShoppingList {
     });
   }
 
-  function removeLine(line: ShoppingLine): void {
-    dispatch(shoppingLineRemoved(line.id));
+  function removeLine(entry: ShoppingEntry): void {
+    dispatch(dismissEntry(entry));
     showSnackbar({
-      message: t('shopping.removed', { name: line.text }),
-      action: { label: t('common.undo'), onPress: () => dispatch(shoppingLineSaved(line)) },
+      message: t(entry.group ? 'shopping.dismissed' : 'shopping.removed', { name: entry.name }),
+      action: { label: t('common.undo'), onPress: () => dispatch(revertDismissal(entry)) },
     });
   }
 

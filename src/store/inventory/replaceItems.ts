@@ -1,7 +1,9 @@
 import uuid from 'react-native-uuid';
 import { inventoryItemSchema, type InventoryItem } from '../../types/inventoryItem';
+import { toCalendarDate } from '../../utils/calendarDate';
 import { buildGroup, type InventoryGroup } from '../../utils/inventoryGroups';
 import { removeEmptyItems, type ItemIdentity } from '../../utils/packOperations';
+import { getShortfall } from '../../utils/shoppingList';
 import { addTombstones, recordRemoval } from '../../utils/tombstones';
 import { itemsChanged } from './inventorySlice';
 
@@ -11,6 +13,8 @@ interface GroupReplacement {
   items: readonly InventoryItem[];
   /** An item that the user deleted. It gets no tombstone, so that merging a backup restores it. */
   deletedId?: string;
+  /** Defaults to the value of `group`. Sufficient stock resets it. */
+  isRestockDismissed?: boolean;
 }
 
 const ITEM_FIELDS = inventoryItemSchema.keyof().options;
@@ -26,18 +30,20 @@ export function createItemIdentity(): ItemIdentity {
 export function replaceItems(...replacements: GroupReplacement[]): ReturnType<typeof itemsChanged> {
   const updatedAt = new Date().toISOString();
   const previousItems = replacements.flatMap(({ group }) => group?.items ?? []);
-  const nextItems = replacements.flatMap(({ group, items }) => {
+  const nextItems = replacements.flatMap(({ group, items, isRestockDismissed = group?.isRestockDismissed }) => {
     const nextGroup = buildGroup(items);
     if (!nextGroup) return [];
     const { name, unit, threshold: lowStockThreshold, isLow } = nextGroup;
     const lowStockNotified = isLow && Boolean(group?.lowStockNotified);
     const restockCount = [...items, ...(group?.items ?? [])].find((item) => item.restockCount)?.restockCount;
+    const staysDismissed = isRestockDismissed && getShortfall(nextGroup, toCalendarDate(new Date())) > 0;
     return removeEmptyItems(items).map((item) => ({
       ...item,
       name,
       unit,
       lowStockThreshold,
       restockCount,
+      isRestockDismissed: staysDismissed || undefined,
       lowStockNotified,
     }));
   });

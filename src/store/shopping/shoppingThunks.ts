@@ -35,3 +35,25 @@ export function revertRestock({ line }: ShoppingEntry, change: PackChange): AppT
     dispatch(revertPackChange(change));
   };
 }
+
+function setRestockDismissed({ group: listedGroup, reason }: ShoppingEntry, isRestockDismissed: boolean): AppThunk {
+  return (dispatch, getState) => {
+    const group = reason && listedGroup && selectGroup(getState(), listedGroup.key);
+    if (group) dispatch(replaceItems({ group, items: group.items, isRestockDismissed }));
+  };
+}
+
+/** Removes the typed line of `entry` and dismisses its automatic line. The product stays in the inventory. */
+export function dismissEntry(entry: ShoppingEntry): AppThunk {
+  return (dispatch) => {
+    if (entry.line) dispatch(shoppingLineRemoved(entry.line.id));
+    dispatch(setRestockDismissed(entry, true));
+  };
+}
+
+export function revertDismissal(entry: ShoppingEntry): AppThunk {
+  return (dispatch) => {
+    if (entry.line) dispatch(shoppingLineSaved(entry.line));
+    dispatch(setRestockDismissed(entry, false));
+  };
+}
