@@ -181,3 +181,11 @@ test('returns the same result object for the same product object', () => {
   const product = buildProduct();
   expect(computeScore(product, 'child')).toBe(computeScore(product, 'child'));
 });
+
+test.each(['Lager (not the alcohol-free one)', 'Lager, not 0.0'])(
+  'renaming a beer to "%s" keeps its cap',
+  (userName) => {
+    const beer = { name: 'Lager', categories: [...ALCOHOLIC, 'en:beers'], ingredientsText: 'Water, barley malt, hops' };
+    expect(listScores({ ...beer, userName })).toEqual([69, 39, 39]);
+  },
+);

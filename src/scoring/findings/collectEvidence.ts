@@ -20,7 +20,7 @@ export interface Evidence {
   listedFirst: Set<Concept>;
   /** Mentioned by a list in a negated or lookalike form. */
   excluded: Set<Concept>;
-  /** The product's names in every language, and the user's. */
+  /** The product's names in every language, or else the user's. */
   names: TokenizedText;
   named: Set<Concept>;
   excludedByName: Set<Concept>;
@@ -56,7 +56,10 @@ function findFirstIngredientEnd({ tokens }: TokenizedText): number {
 
 export function collectEvidence(product: Product): Evidence {
   const texts = getLabelTexts(product);
-  const nameList = [product.userName, product.name, ...Object.values(product.nameTranslations ?? {})];
+  // A name can cancel a finding ("alcohol-free"), so renaming a product that the database describes has no effect.
+  const isDescribed = product.categories.length > 0 || (product.name !== '' && !product.userLabel);
+  const userName = isDescribed ? undefined : product.userName;
+  const nameList = [userName, product.name, ...Object.values(product.nameTranslations ?? {})];
   const names = tokenize(nameList.join('. '), product.language);
   const nameAnalysis = conceptMatcher.analyzeText(names);
   const evidence: Evidence = {
