@@ -88,6 +88,11 @@ test('a cached product is scored at once, and is refreshed only after 7 days', a
 
 test.each([
   ['a failure', (source) => source.failures.set('*', 'server')],
+  ['a placeholder list', (source) => source.addProduct(buildProduct({ ingredientsText: 'n/a' }))],
+  [
+    'one nutrition value',
+    (source) => source.addProduct(buildProduct({ ingredientsText: undefined, nutriments: { protein: 2 } })),
+  ],
   ['a miss', (source) => source.removeProduct(BARCODE)],
   ['an empty record', (source) => source.addProduct({ ...createPendingProduct(BARCODE), source: 'food' })],
   [

@@ -1,5 +1,7 @@
+import { detectAllergens } from '../../scoring/allergens/detectAllergens';
 import type { FetchedProduct, Product } from '../../types/product';
 import { omitUndefined } from '../../utils/omitUndefined';
+import { createPendingProduct } from '../../utils/productFields';
 
 type Field = keyof FetchedProduct;
 
@@ -21,16 +23,7 @@ const FIELD_GROUPS: [Field, ...Field[]][] = [
     'source',
     'type',
   ],
-  [
-    'nutriments',
-    'nutritionBasis',
-    'isNutritionPrepared',
-    'alcoholPercent',
-    'caffeineGrams',
-    'nutriScoreGrade',
-    'source',
-    'type',
-  ],
+  ['nutriments', 'nutritionBasis', 'isNutritionPrepared', 'nutriScoreGrade', 'source', 'type'],
   ['categories'],
   ['alcoholPercent'],
   ['caffeineGrams'],
@@ -43,9 +36,24 @@ function hasValue(value: FetchedProduct[Field]): boolean {
   return typeof value === 'object' ? Object.keys(value).length > 0 : Boolean(value);
 }
 
+/** `response` without an unreadable list that would replace a readable one, and with the cached values that it lacks. */
+function completeResponse(product: Product, response: FetchedProduct): FetchedProduct {
+  const hasReadableList = (fields: FetchedProduct): boolean =>
+    detectAllergens({ ...createPendingProduct(product.barcode), ...fields, userLabel: undefined }).hasData;
+  const isSameBasis =
+    product.nutritionBasis === response.nutritionBasis && product.isNutritionPrepared === response.isNutritionPrepared;
+  return {
+    ...response,
+    ...(!hasReadableList(response) && hasReadableList(product) && { ingredientsText: undefined }),
+    ...(isSameBasis &&
+      hasValue(response.nutriments) && { nutriments: { ...product.nutriments, ...response.nutriments } }),
+  };
+}
+
 /** Applies a response to `product`. User fields never change, and an empty part of a response removes nothing. */
-export function mergeFetchedProduct(product: Product, fetched: FetchedProduct, fetchedAt: string): Product {
-  if (product.status !== 'found') return { ...product, ...fetched, status: 'found', fetchedAt };
+export function mergeFetchedProduct(product: Product, response: FetchedProduct, fetchedAt: string): Product {
+  if (product.status !== 'found') return { ...product, ...response, status: 'found', fetchedAt };
+  const fetched = completeResponse(product, response);
   const replacedFields = FIELD_GROUPS.filter(([firstField]) => hasValue(fetched[firstField])).flat();
   return omitUndefined({
     ...product,
