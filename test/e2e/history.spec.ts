@@ -122,7 +122,7 @@ test('a scan is deleted by a swipe or a button, with undo', async ({ page }) => 
   await expect(getButton(page, /^Hand soap/)).toBeInViewport({ ratio: 1 });
 
   await getButton(page, 'Delete scans').click();
-  await getButton(page, /^Delete Crème brûlée/).click();
+  await getButton(page, /^Delete Crème brûlée/).dblclick();
   await checkScreen(page, 'history-delete');
   await page.reload();
   await openTab(page, 'History');

@@ -30,7 +30,7 @@ export function ScanList({ filter, mode, selectedBarcodes, onPressProduct, onCle
   const dispatch = useAppDispatch();
   const showSnackbar = useShowSnackbar();
   const bottomInset = useBottomInset();
-  const { entries, hasMore, loadMore } = useFilteredScans(filter);
+  const { entries, scanCount, hasMore, loadMore } = useFilteredScans(filter);
   const isLoading = useAppSelector((state) => state.storage.loadPhase !== 'complete') || hasMore;
 
   const listRef = useRef<FlashListRef<ScanEntry>>(null);
@@ -60,6 +60,7 @@ export function ScanList({ filter, mode, selectedBarcodes, onPressProduct, onCle
     <RecycledList
       ref={listRef}
       data={entries}
+      recordCount={scanCount}
       renderItem={({ item: entry }) => {
         const isSelected = selectedBarcodes.includes(entry.barcode);
         return (

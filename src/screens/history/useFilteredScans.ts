@@ -11,6 +11,7 @@ const MIN_MATCH_COUNT = 20;
 
 interface FilteredScans {
   entries: ScanEntry[];
+  scanCount: number;
   /** True while older scans have not been examined. */
   hasMore: boolean;
   /** `undefined` while the range grows by itself, one step per frame. */
@@ -50,5 +51,5 @@ export function useFilteredScans(filter: ScanFilter | undefined): FilteredScans 
     return () => cancelAnimationFrame(frame);
   }, [loadMore, needsMoreMatches]);
 
-  return { entries, hasMore, loadMore: needsMoreMatches ? undefined : loadMore };
+  return { entries, scanCount: scans.length, hasMore, loadMore: needsMoreMatches ? undefined : loadMore };
 }
