@@ -1,14 +1,20 @@
-import { BottomSheetModal, BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import { useCallback, useContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useModalFocus } from '../hooks/useModalFocus';
 import { defineStyles } from '../theme/defineStyles';
-import { FADE_DURATION_MS, RADII, SPACING } from '../theme/metrics';
+import { RADII, SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { DiscardDialog } from './DiscardDialog';
 import { IconButton } from './IconButton';
+import { SheetBackdrop } from './SheetBackdrop';
 import { RegisterSheetContext } from './SheetHost';
 
 interface Props {
@@ -41,6 +47,8 @@ export function Sheet({ title, onClose, hasUnsavedChanges, children }: Props): R
     return true;
   }, []);
 
+  const dialogRef = useModalFocus(requestClose);
+
   useEffect(() => {
     const modal = modalRef.current;
     // The sheet rises above the keyboard only for its own inputs.
@@ -63,12 +71,10 @@ export function Sheet({ title, onClose, hasUnsavedChanges, children }: Props): R
   }, [requestClose]);
 
   const renderBackdrop = useCallback(
-    () => (
-      <Animated.View aria-hidden entering={FadeIn.duration(FADE_DURATION_MS)} style={StyleSheet.absoluteFill}>
-        <Pressable tabIndex={-1} onPress={requestClose} style={styles.backdrop} />
-      </Animated.View>
+    ({ animatedIndex }: BottomSheetBackdropProps) => (
+      <SheetBackdrop animatedIndex={animatedIndex} onPress={requestClose} />
     ),
-    [requestClose, styles],
+    [requestClose],
   );
 
   return (
@@ -90,6 +96,8 @@ export function Sheet({ title, onClose, hasUnsavedChanges, children }: Props): R
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
+            ref={dialogRef}
+            tabIndex={-1}
             role="dialog"
             aria-modal
             aria-label={title}
@@ -121,7 +129,6 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
 }
 
 const useStyles = defineStyles((palette) => ({
-  backdrop: { flex: 1, backgroundColor: palette.backdrop },
   background: {
     pointerEvents: 'none',
     backgroundColor: palette.surface,
@@ -136,7 +143,7 @@ const useStyles = defineStyles((palette) => ({
     backgroundColor: palette.neutral.outline,
     borderRadius: RADII.round,
   },
-  content: { gap: SPACING.cardGap, paddingHorizontal: SPACING.gutter },
+  content: { gap: SPACING.cardGap, paddingHorizontal: SPACING.gutter, outlineStyle: 'solid', outlineWidth: 0 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   title: { flex: 1 },
 }));

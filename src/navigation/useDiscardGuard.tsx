@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { DiscardDialog } from '../components/DiscardDialog';
 
 interface DiscardGuard {
@@ -20,6 +21,13 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
     // iOS cannot present a dialog from a hidden tab, so leaving the tab keeps the form and its text.
     else if (navigation.isFocused()) setBlockedAction(data.action);
   });
+
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !hasUnsavedChanges) return undefined;
+    const confirmUnload = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', confirmUnload);
+    return () => window.removeEventListener('beforeunload', confirmUnload);
+  }, [hasUnsavedChanges]);
 
   return {
     discardDialog: blockedAction && (

@@ -41,7 +41,7 @@ async function describeScreens(page: Page) {
   await getButton(page, /Hazelnut Cocoa Spread/)
     .first()
     .click();
-  await captureScreen('product', 'Why this?');
+  await captureScreen('product', 'Fetched today');
   await getButton(page, 'Back').click();
   await openTab(page, 'Inventory');
   await captureScreen('inventory', 'Crème fraîche');
