@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTextWidth } from '../theme/fontScale';
 import type { Product } from '../types/product';
 import type { ScoreSummary } from '../types/score';
-import { getProductType } from '../utils/productFields';
+import { getProductType, hasInStoreRecord } from '../utils/productFields';
 import { AppText } from './AppText';
 import { ProductImage } from './ProductImage';
 import { ScoreBadge } from './ScoreBadge';
@@ -25,6 +26,7 @@ const MIN_WIDTH_FOR_COLUMNS = 220;
 
 /** A thumbnail, a name and a score badge. As text grows, the thumbnail is dropped and then the badge moves below. */
 export function ProductRowLayout({ product, name, score, hasAdjacentControl, children }: Props): ReactElement {
+  const { t } = useTranslation();
   const width = useTextWidth() - (hasAdjacentControl ? CONTROL_WIDTH : 0);
   const isCompact = width < MIN_WIDTH_FOR_FULL_SIZE;
   const hasColumns = width >= MIN_WIDTH_FOR_COLUMNS;
@@ -42,6 +44,11 @@ export function ProductRowLayout({ product, name, score, hasAdjacentControl, chi
           {name}
         </AppText>
         {children}
+        {hasInStoreRecord(product) && (
+          <AppText variant="caption" color="warning">
+            {t('product.inStore.rowNote')}
+          </AppText>
+        )}
       </View>
       {score && <ScoreBadge summary={score} />}
     </View>

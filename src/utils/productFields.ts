@@ -1,5 +1,6 @@
 import type { InterfaceLanguage } from '../types/language';
 import type { Nutriments, Product, ProductType } from '../types/product';
+import { isInStoreBarcode } from './barcode';
 
 /** A product that has been scanned and not yet looked up. */
 export function createPendingProduct(barcode: string): Product {
@@ -35,4 +36,9 @@ export function getIngredientsText(product: Product, language: InterfaceLanguage
 /** Fetched values overlaid with the values that the user typed. */
 export function getNutriments(product: Product): Nutriments {
   return product.userLabel ? { ...product.nutriments, ...product.userLabel.nutriments } : product.nutriments;
+}
+
+/** Whether the fetched data was found under an in-store code, and so can describe another shop's product. */
+export function hasInStoreRecord(product: Product | undefined): boolean {
+  return product?.status === 'found' && isInStoreBarcode(product.barcode);
 }

@@ -1,4 +1,4 @@
-import { enterBarcode, getButton, getVisibleText, openApp } from './support/actions';
+import { enterBarcode, getButton, getVisibleText, openApp, openTab } from './support/actions';
 import { checkScreen } from './support/checkScreen';
 import { expect, test } from './support/fixtures';
 import { buildRecord, getScore } from './support/productRecords';
@@ -55,6 +55,15 @@ test('"Not my product" drops the data of an in-store code for good', async ({ pa
   await enterBarcode(page, '20450489');
   await expect(getVisibleText(page, "another shop's product")).toBeInViewport();
   await checkScreen(page, 'product-in-store');
+  await getButton(page, 'Edit').click();
+  await expect(page.getByRole('dialog')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(getButton(page, 'Edit')).toBeFocused();
+  await getButton(page, 'Edit').click();
+  await getButton(page, 'Save').click();
+  await openTab(page, 'History');
+  await checkScreen(page, 'history-in-store');
+  await getButton(page, /^Walnut kernels.*In-store code: may be another product/).click();
   await getButton(page, 'Not my product').click();
   await getButton(page, 'Remove data').click();
   await getButton(page, 'Back').click();

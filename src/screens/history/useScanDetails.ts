@@ -12,7 +12,7 @@ import type { Product } from '../../types/product';
 import type { ScanEntry } from '../../types/scanEntry';
 import type { ScoreSummary } from '../../types/score';
 import { formatBarcode } from '../../utils/barcode';
-import { getProductName } from '../../utils/productFields';
+import { getProductName, hasInStoreRecord } from '../../utils/productFields';
 
 export type ScanStatus = 'loading' | 'pending' | 'notFound' | 'userEntry';
 
@@ -50,6 +50,7 @@ export function useScanDetails({ barcode, scannedAt }: ScanEntry): ScanDetails {
     describeAlert(alerts, t),
     status && t(`history.status.${status}`),
     date,
+    hasInStoreRecord(product) && t('product.inStore.rowNote'),
   ];
   return { product, name, date, status, score, alerts, accessibilityLabel: labelParts.filter(Boolean).join('. ') };
 }

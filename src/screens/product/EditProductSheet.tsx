@@ -33,14 +33,16 @@ export function EditProductSheet({ barcode, onClose }: Props): ReactElement {
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const parsedName = productNameSchema.safeParse(name);
-  const isTooLong = parsedName.error?.issues[0]?.code === 'too_big';
-  const isErrorVisible = isTooLong || (isSubmitted && !parsedName.success);
+  // An untouched name from the database is not an override: it keeps its translations and may exceed the limit.
+  const keepsFetchedName = product?.userName === undefined && name === currentName;
+  const isTooLong = !keepsFetchedName && parsedName.error?.issues[0]?.code === 'too_big';
+  const isErrorVisible = isTooLong || (isSubmitted && !keepsFetchedName && !parsedName.success);
   const errorValues = { maxLength: MAX_NAME_LENGTH, length: name.trim().length };
 
   function saveProduct(): void {
     setIsSubmitted(true);
-    if (parsedName.success)
-      void dispatch(editProduct({ barcode, name: parsedName.data, type: userType })).then(onClose);
+    const userName = keepsFetchedName ? '' : parsedName.data;
+    if (userName !== undefined) void dispatch(editProduct({ barcode, name: userName, type: userType })).then(onClose);
   }
 
   return (

@@ -7,7 +7,7 @@ import { WrapRow } from '../../components/WrapRow';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { rejectFetchedData } from '../../store/products/productThunks';
 import type { Product } from '../../types/product';
-import { isInStoreBarcode } from '../../utils/barcode';
+import { hasInStoreRecord } from '../../utils/productFields';
 
 interface Props {
   product: Product;
@@ -17,7 +17,7 @@ export function InStoreNotice({ product }: Props): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
-  if (product.status !== 'found' || !isInStoreBarcode(product.barcode)) return null;
+  if (!hasInStoreRecord(product)) return null;
 
   function rejectProduct(): void {
     setIsConfirming(false);
