@@ -5,6 +5,7 @@ import type { UserData } from '../types/userData';
 import { getGroupProduct } from '../utils/inventoryFilters';
 import type { InventoryGroup } from '../utils/inventoryGroups';
 import { detectAllergens } from './allergens/detectAllergens';
+import { getNameProduct } from './checkItemAlerts';
 import { computeScore } from './computeScore';
 
 export type InventoryCheck = { kind: 'allergen'; allergen: Allergen } | { kind: 'caution' };
@@ -21,12 +22,24 @@ export function getFlaggingProfile({ factors }: ScoreResult): ScoreFactor['profi
   return factors.find((factor) => factor.profile)?.profile;
 }
 
-function classifyProduct(product: Product, check: InventoryCheck, profile: Profile): keyof InventoryCheckResult {
+function hasAllergen(product: Product | undefined, allergen: Allergen): boolean {
+  if (!product) return false;
+  const { contains, mayContain } = detectAllergens(product);
+  return contains.includes(allergen) || mayContain.includes(allergen);
+}
+
+function classifyGroup(
+  group: InventoryGroup,
+  product: Product | undefined,
+  check: InventoryCheck,
+  profile: Profile,
+): keyof InventoryCheckResult {
   if (check.kind === 'allergen') {
-    const { contains, mayContain, hasData } = detectAllergens(product);
-    if (contains.includes(check.allergen) || mayContain.includes(check.allergen)) return 'flagged';
-    return hasData ? 'unflagged' : 'unchecked';
+    if ([product, getNameProduct(group, product)].some((source) => hasAllergen(source, check.allergen)))
+      return 'flagged';
+    return product && detectAllergens(product).hasData ? 'unflagged' : 'unchecked';
   }
+  if (!product) return 'unchecked';
   const result = computeScore(product, profile);
   if (result.level === 'caution' || getFlaggingProfile(result)) return 'flagged';
   return result.level === 'unknown' || result.isPartial ? 'unchecked' : 'unflagged';
@@ -43,7 +56,7 @@ export async function checkInventory(
   const result: InventoryCheckResult = { flagged: [], unflagged: [], unchecked: [] };
   for (const group of groups) {
     const product = getGroupProduct(group, products);
-    if (group.total > 0) result[product ? classifyProduct(product, check, profile) : 'unchecked'].push(group);
+    if (group.total > 0) result[classifyGroup(group, product, check, profile)].push(group);
     await yieldIfDue();
   }
   return result;

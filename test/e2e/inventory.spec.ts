@@ -75,6 +75,7 @@ test('the allergen and caution checks list matches and count what has no data', 
     nutriments: { 'energy-kcal_100g': 380, fat_100g: 9, 'saturated-fat_100g': 1, sugars_100g: 9, salt_100g: 0.2 },
   });
   await addItem(page, { name: 'Birthday cake' });
+  await addItem(page, { name: 'Walnuts' });
   await enterBarcode(page, '4006381333931');
   await getButton(page, 'Add to inventory').click();
   await expect(getItemField(page, 'name')).toHaveValue('Hazelnut wafers');
@@ -85,7 +86,9 @@ test('the allergen and caution checks list matches and count what has no data', 
   await expect(getVisibleText(page, 'Peanuts are a separate choice')).toBeInViewport({ ratio: 1 });
   await checkScreen(page, 'inventory-allergen-sheet');
   await getButton(page, 'Nuts').click();
-  await expect(getVisibleText(page, 'Nuts: listed on 1 item')).toBeVisible();
+  await expect(getVisibleText(page, 'Nuts: listed on 2 items')).toBeVisible();
+  await expect(getInventoryRow(page, 'Walnuts')).toContainText('Contains: Nuts');
+  await expect(getInventoryRow(page, 'Birthday cake')).not.toContainText('No data');
   await expect(getVisibleText(page, '1 item could not be checked')).toBeVisible();
   await expect(getInventoryRow(page, 'wafers').getByRole('button').first()).toHaveAccessibleName(
     /Hazelnut wafers.*Score 100 out of 100, Good.*Contains: Nuts/,

@@ -17,9 +17,15 @@ const groups = groupInventory([
   buildInventoryItem({ name: 'Manual' }),
 ]);
 
-async function runCheck(check, profile) {
+async function runCheck(check, profile, checkedGroups = groups) {
   const productsByBarcode = Object.fromEntries(products.map((product) => [product.barcode, product]));
-  const { flagged, unchecked } = await checkInventory(groups, productsByBarcode, check, profile, async () => undefined);
+  const { flagged, unchecked } = await checkInventory(
+    checkedGroups,
+    productsByBarcode,
+    check,
+    profile,
+    async () => undefined,
+  );
   return { flagged: flagged.map(({ name }) => name).sort(), unchecked: unchecked.map(({ name }) => name).sort() };
 }
 
@@ -27,6 +33,16 @@ test('the allergen check includes traces, skips finished products and reports th
   expect(await runCheck({ kind: 'allergen', allergen: 'nuts' }, 'none')).toEqual({
     flagged: ['Biscuits', 'Spread'],
     unchecked: ['Manual', 'No list'],
+  });
+});
+
+test('the name of an item without ingredient data can flag it and cannot clear it', async () => {
+  const manualGroups = groupInventory(
+    ['Hazelnuts', 'Kettle', 'Nut-free cake'].map((name) => buildInventoryItem({ name })),
+  );
+  expect(await runCheck({ kind: 'allergen', allergen: 'nuts' }, 'none', manualGroups)).toEqual({
+    flagged: ['Hazelnuts'],
+    unchecked: ['Kettle', 'Nut-free cake'],
   });
 });
 

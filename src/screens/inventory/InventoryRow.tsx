@@ -13,8 +13,8 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useProduct } from '../../hooks/useProduct';
 import { getFormatters } from '../../i18n/formatters';
 import { describePack, describeQuantity } from '../../i18n/inventoryText';
-import { checkAlerts } from '../../scoring/allergens/checkAlerts';
 import { getFlaggingProfile } from '../../scoring/checkInventory';
+import { checkItemAlerts } from '../../scoring/checkItemAlerts';
 import { computeScore } from '../../scoring/computeScore';
 import { selectGroup } from '../../store/inventory/inventorySelectors';
 import { defineStyles } from '../../theme/defineStyles';
@@ -81,9 +81,7 @@ export const InventoryRow = memo(function InventoryRow({
             </AppText>
           )}
         </ProductRowLayout>
-        {group.barcode !== undefined && (
-          <AlertMark result={checkAlerts(product, { allergens, avoidedTerms }, language)} />
-        )}
+        <AlertMark result={checkItemAlerts(group, product, { allergens, avoidedTerms }, language)} />
         {flaggingProfile && (
           <WrapRow>
             <Tag tone="warning" icon="alert-circle-outline" label={t(`inventory.profileCaution.${flaggingProfile}`)} />
