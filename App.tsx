@@ -1,3 +1,6 @@
+// These run at launch; every other module is evaluated at its first use.
+import './src/i18n';
+import './src/screens/scan/loadDecoder';
 import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';

@@ -17,10 +17,11 @@ export function createHttpProductSource({ origins, timeoutMs, platformHeaders }:
     // iOS and browsers send the user's languages unless Accept-Language is set.
     headers: { Accept: 'application/json', 'Accept-Language': '*', ...platformHeaders },
   });
+  const fields = REQUESTED_FIELDS.join(',');
 
   return {
     fetchProduct: async (database, barcode) => {
-      const path = `/api/v2/product/${encodeURIComponent(barcode)}.json?fields=${REQUESTED_FIELDS.join(',')}`;
+      const path = `/api/v2/product/${encodeURIComponent(barcode)}.json?fields=${fields}`;
       // On iOS the `timeout` option limits only the idle time, so a slow response could outlast it.
       const controller = new AbortController();
       const timer = setTimeout(() => controller.abort(), timeoutMs);
