@@ -10,6 +10,7 @@ test.each([
   ['en', 'Sugar, peanuts. May contain other tree nuts.', ['peanuts'], ['nuts']],
   ['en', 'Butternut squash, coconut milk, nutmeg, cocoa butter, buckwheat, cream of tartar, eggplant', [], []],
   ['en', 'Rice flour, water chestnuts, pine nuts, oyster mushrooms, butter beans. Gluten-free.', [], []],
+  ['en', 'Hand cream: water, glycerin, shea butter', [], []],
   ['en', 'Gluten-free oats, sugar, maltodextrin', [], []],
   ['en', 'Lactose-free milk, gluten-free wheat starch', ['gluten', 'milk'], []],
   ['en', 'Almond milk, peanut butter, sugar', ['peanuts', 'nuts'], []],
