@@ -11,6 +11,8 @@ interface Props<Item> extends FlashListProps<Item> {
 
 /** FlashList otherwise keeps the previous first row in place, which hides a row added above it. */
 const SCROLL_ANCHORING = { disabled: true };
+/** The default on phones. In browsers it is twice that, and every search keystroke renders those rows too. */
+const DRAW_DISTANCE = 250;
 
 const DOUBLE_TAP_INTERVAL_MS = 350;
 
@@ -41,7 +43,8 @@ export function RecycledList<Item>({ recordCount, ...listProps }: Props<Item>): 
     <Activity mode={isBrowser && !isFocused ? 'hidden' : 'visible'}>
       <View style={styles.container}>
         <FlashList
-          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          drawDistance={DRAW_DISTANCE}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
           keyboardShouldPersistTaps="handled"
           // In browsers this mode also blurs a search field when the list scrolls to its top.
           keyboardDismissMode={isBrowser ? 'none' : 'on-drag'}

@@ -23,9 +23,6 @@ interface Props {
   onResetFilters: () => void;
 }
 
-/** The default on phones. In browsers it is twice that, and every search keystroke renders those rows too. */
-const DRAW_DISTANCE = 250;
-
 function getEntryType(entry: InventoryListEntry): string {
   return entry === 'uncheckedHeading' ? entry : 'group';
 }
@@ -86,7 +83,6 @@ export const InventoryList = memo(function InventoryList({
       ref={listRef}
       data={entries}
       renderItem={renderEntry}
-      drawDistance={DRAW_DISTANCE}
       getItemType={getEntryType}
       contentContainerStyle={{ paddingHorizontal: SPACING.gutter, paddingBottom: bottomInset + SPACING.rowGap }}
       ListHeaderComponent={checkResult && <CheckSummary allergen={filterAllergen} result={checkResult} />}
