@@ -14,6 +14,7 @@ import { InventoryFilterChips } from './InventoryFilterChips';
 import { InventoryList } from './InventoryList';
 import { ShoppingListButton } from './ShoppingListButton';
 import type { InventoryFilter } from './useInventoryList';
+import { useLabelPrefetch } from './useLabelPrefetch';
 
 const NO_FILTER: InventoryFilter = { kind: 'all' };
 
@@ -24,6 +25,7 @@ export function InventoryScreen({ navigation }: TabScreenProps<'Home'>): ReactEl
   const [filter, setFilter] = useState(NO_FILTER);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
+  useLabelPrefetch(query !== '');
 
   const openItem = useCallback((itemId: string) => navigation.navigate('InventoryItem', { itemId }), [navigation]);
   const resetFilters = useCallback(() => {

@@ -8,7 +8,7 @@ import type { Database } from './createDatabase';
 import type { ValueReader } from './createValueReader';
 import type { DatabaseSnapshot } from './readDatabase';
 import { damageFound } from './storageSlice';
-import { createYielder, waitForTimeout } from './timeSlicing';
+import { BACKGROUND_SLICE_MS, createYielder, waitForTimeout } from './timeSlicing';
 import { decodeChunk } from './valueFormat';
 
 const LAUNCH_COLLECTIONS = ['inventory', 'shoppingLines', 'batch'] as const;
@@ -17,7 +17,6 @@ const READ_BATCH_SIZE = 8;
 const MAX_IMMEDIATE_CHUNK_COUNT = 4;
 /** Lets the first screen render before a background load competes with it. */
 const BACKGROUND_LOAD_DELAY_MS = 300;
-const BACKGROUND_SLICE_MS = 8;
 
 export interface RecordLoader {
   loadLaunchData(): Promise<void>;

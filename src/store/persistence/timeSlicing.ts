@@ -1,5 +1,7 @@
 /** For work that the user waits for; a yield can cost a whole frame. */
 const FOREGROUND_SLICE_MS = 50;
+/** For work that must not delay a tap. */
+export const BACKGROUND_SLICE_MS = 8;
 const BATCH_SIZE = 100;
 
 export function waitForTimeout(delayMs: number): Promise<void> {
