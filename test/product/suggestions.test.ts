@@ -12,17 +12,22 @@ const { nutriments } = buildProduct();
 const categories = ['en:snacks', 'en:sweet-snacks', 'en:biscuits'];
 const viewedProduct = buildProduct({ categories, nutriments: { ...nutriments, sugars: 40, fat: 20, satFat: 9 } });
 
-function listSuggestedNames(history: Partial<Product>[], settings: Partial<Settings> = {}, unscannedName?: string) {
+async function listSuggestedNames(
+  history: Partial<Product>[],
+  settings: Partial<Settings> = {},
+  unscannedName?: string,
+) {
   const products = [
     viewedProduct,
     ...history.map((overrides, index) => buildProduct({ barcode: String(40000000 + index), categories, ...overrides })),
   ];
   const scans = products.filter(({ name }) => name !== unscannedName).map(({ barcode }) => ({ barcode }) as ScanEntry);
-  return findSuggestions(viewedProduct, {
+  const userData = {
     products: Object.fromEntries(products.map((product) => [product.barcode, product])),
     scans: [...scans, ...scans],
     settings: { ...DEFAULT_SETTINGS, ...settings },
-  }).map((product) => product.name);
+  };
+  return (await findSuggestions(viewedProduct, userData, async () => {})).map((product) => product.name);
 }
 
 test.each([
@@ -36,7 +41,7 @@ test.each([
 });
 
 describe('findSuggestions', () => {
-  test('lists the three highest of the better scores, once each', () => {
+  test('lists the three highest of the better scores, once each', async () => {
     const history = [
       { name: 'equal', nutriments: viewedProduct.nutriments },
       { name: '85', nutriments: { ...nutriments, sugars: 40 } },
@@ -44,7 +49,7 @@ describe('findSuggestions', () => {
       { name: '100' },
       { name: '95', nutriments: { ...nutriments, energyKcal: 450 } },
     ];
-    expect(listSuggestedNames(history)).toEqual(['100', '95', '90']);
+    expect(await listSuggestedNames(history)).toEqual(['100', '95', '90']);
   });
 
   test.each<[string, Partial<Product>, Partial<Settings>]>([
@@ -56,12 +61,14 @@ describe('findSuggestions', () => {
     ['may contain a selected allergen', { traceTags: ['en:milk'] }, { allergens: ['milk'] }],
     ['is of another type', { userType: 'general' }, {}],
     ['adds a finding for the profile', { ingredientsText: 'Rice, liquorice' }, { profile: 'pregnancy' }],
-  ])('omits a product that %s', (_description, overrides, settings) => {
-    expect(listSuggestedNames([{ name: 'omitted', ...overrides }, { name: 'listed' }], settings)).toEqual(['listed']);
+  ])('omits a product that %s', async (_description, overrides, settings) => {
+    expect(await listSuggestedNames([{ name: 'omitted', ...overrides }, { name: 'listed' }], settings)).toEqual([
+      'listed',
+    ]);
   });
 
-  test('omits a product that is no longer in the history', () => {
-    expect(listSuggestedNames([{ name: 'deleted' }, { name: 'listed' }], {}, 'deleted')).toEqual(['listed']);
+  test('omits a product that is no longer in the history', async () => {
+    expect(await listSuggestedNames([{ name: 'deleted' }, { name: 'listed' }], {}, 'deleted')).toEqual(['listed']);
   });
 });
 

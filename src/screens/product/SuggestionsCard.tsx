@@ -1,7 +1,6 @@
-import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -11,9 +10,9 @@ import { Touchable } from '../../components/Touchable';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLanguage } from '../../hooks/useLanguage';
 import { computeScore } from '../../scoring/computeScore';
-import { findSuggestions } from '../../store/suggestions/findSuggestions';
 import type { Product } from '../../types/product';
 import { getProductName, getProductType } from '../../utils/productFields';
+import { useSuggestions } from './useSuggestions';
 
 interface Props {
   product: Product;
@@ -25,11 +24,7 @@ const COMPARED_SUGGESTION_COUNT = 2;
 
 export function SuggestionsCard({ product, onOpenProduct, onCompare }: Props): ReactNode {
   const { t } = useTranslation();
-  const userData = useDeferredValue(
-    useAppSelector(({ products, scans, settings }) => ({ products, scans, settings }), shallowEqual),
-    null,
-  );
-  const suggestions = useMemo(() => (userData ? findSuggestions(product, userData) : []), [product, userData]);
+  const suggestions = useSuggestions(product);
   if (suggestions.length === 0) return null;
 
   const comparedProducts = [product, ...suggestions.slice(0, COMPARED_SUGGESTION_COUNT)];

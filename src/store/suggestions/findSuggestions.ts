@@ -37,10 +37,11 @@ function listCandidates(product: Product, category: string, history: Pick<UserDa
 }
 
 /** Products from the history that score higher than `product` in its specific category, the highest first. */
-export function findSuggestions(
+export async function findSuggestions(
   product: Product,
   { settings, ...history }: Pick<UserData, 'products' | 'scans' | 'settings'>,
-): Product[] {
+  yieldIfDue: () => Promise<void>,
+): Promise<Product[]> {
   const category = findSpecificCategory(product.categories);
   const { score, findings } = computeScore(product, settings.profile);
   if (category === undefined || score === null) return [];
@@ -50,10 +51,12 @@ export function findSuggestions(
   const addsFinding = (candidate: Product): boolean =>
     computeScore(candidate, settings.profile).findings.some(({ id }) => !findings.some((own) => own.id === id));
 
-  return listCandidates(product, category, history)
-    .filter(
-      (candidate) => getScore(candidate) > score && !addsFinding(candidate) && isRecommendable(candidate, settings),
-    )
-    .sort((left, right) => getScore(right) - getScore(left))
-    .slice(0, MAX_SUGGESTION_COUNT);
+  const suggestions: Product[] = [];
+  for (const candidate of listCandidates(product, category, history)) {
+    await yieldIfDue();
+    if (getScore(candidate) > score && !addsFinding(candidate) && isRecommendable(candidate, settings)) {
+      suggestions.push(candidate);
+    }
+  }
+  return suggestions.sort((left, right) => getScore(right) - getScore(left)).slice(0, MAX_SUGGESTION_COUNT);
 }
