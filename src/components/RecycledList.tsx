@@ -44,7 +44,7 @@ export function RecycledList<Item>({ recordCount, ...listProps }: Props<Item>): 
       <View style={styles.container}>
         <FlashList
           drawDistance={DRAW_DISTANCE}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
           keyboardShouldPersistTaps="handled"
           // In browsers this mode also blurs a search field when the list scrolls to its top.
           keyboardDismissMode={isBrowser ? 'none' : 'on-drag'}
