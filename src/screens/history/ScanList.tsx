@@ -24,6 +24,8 @@ interface Props {
 }
 
 const MAX_SELECTED_COUNT = 3;
+/** A fast fling outruns the default distance. A search keeps that default, as each keystroke renders every row. */
+const UNFILTERED_LIST_PROPS = { drawDistance: 500 };
 
 export function ScanList({ filter, mode, selectedBarcodes, onPressProduct, onClearFilter }: Props): ReactElement {
   const { t } = useTranslation();
@@ -60,6 +62,7 @@ export function ScanList({ filter, mode, selectedBarcodes, onPressProduct, onCle
     <RecycledList
       ref={listRef}
       data={entries}
+      {...(!filter && UNFILTERED_LIST_PROPS)}
       recordCount={scanCount}
       renderItem={({ item: entry }) => {
         const isSelected = selectedBarcodes.includes(entry.barcode);
