@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const esModulePackages = [
@@ -22,6 +23,7 @@ const nativeOptions = {
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     {
       displayName: 'logic',

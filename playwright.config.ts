@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './test/e2e/support/chromium';
 import { DEVELOPMENT_PORT, PRODUCTION_PORT, PRODUCTION_URL } from './test/e2e/support/urls';
@@ -7,7 +8,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '100%',
+  workers: Math.min(availableParallelism(), 4),
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },
