@@ -33,3 +33,21 @@ test('Settings explains the profile, credits the databases and applies the theme
   await openTab(page, 'History');
   await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(27, 19, 48)');
 });
+
+test('a render error shows the recovery screen, which reopens the app with its data', async ({ page }) => {
+  await openApp(page);
+  await selectProfile(page, 'Child (4–12)');
+  const restoreMethod = await page.evaluateHandle(() => {
+    const { toLocaleUpperCase } = String.prototype;
+    Object.assign(String.prototype, { toLocaleUpperCase: undefined });
+    return () => void Object.assign(String.prototype, { toLocaleUpperCase });
+  });
+  await page.getByRole('radio', { name: 'Pregnancy' }).click();
+  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  await restoreMethod.evaluate((restore) => restore());
+  await checkScreen(page, 'recovery');
+
+  await getButton(page, 'Reopen Shelfpeek').click();
+  await openTab(page, 'Settings');
+  await expect(page.getByRole('radio', { name: 'Pregnancy' })).toBeChecked();
+});
