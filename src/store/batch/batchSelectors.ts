@@ -11,7 +11,7 @@ import { selectGroup } from '../inventory/inventorySelectors';
 import { selectProduct } from '../products/productsSlice';
 import type { RootState } from '../rootReducer';
 
-export type BatchOutcome = 'added' | 'consumed' | 'notAtHome';
+type BatchOutcome = 'added' | 'consumed' | 'notAtHome';
 
 /** `unchecked`: the product has no score, or no data for the user's alerts. */
 type BatchCheck = 'warning' | 'unchecked' | 'noWarning';
