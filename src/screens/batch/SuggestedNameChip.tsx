@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { editProduct } from '../../store/products/productThunks';
+import { renameProduct } from '../../store/products/productThunks';
 import { selectSuggestedName } from '../../store/suggestions/selectSuggestedName';
 
 interface Props {
@@ -19,7 +19,7 @@ export function SuggestedNameChip({ barcode }: Props): ReactNode {
     <Chip
       icon="pricetag-outline"
       label={t('product.suggestedName.use', { name })}
-      onPress={() => void dispatch(editProduct({ barcode, name }))}
+      onPress={() => void dispatch(renameProduct(barcode, name))}
     />
   );
 }

@@ -4,7 +4,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { WrapRow } from '../../components/WrapRow';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { editProduct } from '../../store/products/productThunks';
+import { renameProduct } from '../../store/products/productThunks';
 import { selectSuggestedName } from '../../store/suggestions/selectSuggestedName';
 import type { Product } from '../../types/product';
 
@@ -12,7 +12,7 @@ interface Props {
   product: Product;
 }
 
-export function SuggestedNameNotice({ product: { barcode, userType } }: Props): ReactNode {
+export function SuggestedNameNotice({ product: { barcode } }: Props): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const name = useAppSelector((state) => selectSuggestedName(state, barcode));
@@ -24,7 +24,7 @@ export function SuggestedNameNotice({ product: { barcode, userType } }: Props): 
           isCompact
           variant="success"
           label={t('product.suggestedName.use', { name })}
-          onPress={() => void dispatch(editProduct({ barcode, name, type: userType }))}
+          onPress={() => void dispatch(renameProduct(barcode, name))}
         />
       </WrapRow>
     </Banner>

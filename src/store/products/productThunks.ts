@@ -28,6 +28,11 @@ export function editProduct(edit: { barcode: string; name: string; type?: Produc
   return saveUserFields(edit.barcode, { userName: edit.name.trim() || undefined, userType: edit.type });
 }
 
+/** Overrides the name and leaves the type as it is. */
+export function renameProduct(barcode: string, userName: string): AppThunk<Promise<void>> {
+  return saveUserFields(barcode, { userName });
+}
+
 function removeBlankValues(label: UserLabel): UserLabel | undefined {
   const ingredientsText = label.ingredientsText?.trim() || undefined;
   const nutriments = omitUndefined(label.nutriments);
