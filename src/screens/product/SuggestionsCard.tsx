@@ -1,17 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ProductImage } from '../../components/ProductImage';
-import { ScoreBadge } from '../../components/ScoreBadge';
+import { ProductRowLayout } from '../../components/ProductRowLayout';
 import { Touchable } from '../../components/Touchable';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLanguage } from '../../hooks/useLanguage';
 import { computeScore } from '../../scoring/computeScore';
 import type { Product } from '../../types/product';
-import { getProductName, getProductType } from '../../utils/productFields';
+import { getProductName } from '../../utils/productFields';
 import { useSuggestions } from './useSuggestions';
 
 interface Props {
@@ -52,24 +50,14 @@ function SuggestionRow({ product, onOpenProduct }: Omit<Props, 'onCompare'>): Re
   const name = getProductName(product, useLanguage()) ?? t('common.unnamedProduct');
   const result = useAppSelector((state) => computeScore(product, state.settings.profile));
   return (
-    <Touchable onPress={() => onOpenProduct(product.barcode)} style={styles.row}>
-      <ProductImage url={product.thumbnailUrl ?? product.imageUrl} type={getProductType(product)} size={48} />
-      <View style={styles.text}>
-        <AppText variant="heading" numberOfLines={2}>
-          {name}
-        </AppText>
+    <Touchable onPress={() => onOpenProduct(product.barcode)}>
+      <ProductRowLayout product={product} name={name} score={result}>
         {product.brand !== undefined && (
           <AppText variant="caption" color="secondary" numberOfLines={1}>
             {product.brand}
           </AppText>
         )}
-      </View>
-      <ScoreBadge summary={result} />
+      </ProductRowLayout>
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  text: { flex: 1 },
-});
