@@ -1,5 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import type { InterfaceLanguage } from '../types/language';
+import { getLocalTimeAsUtc } from '../utils/calendarDate';
 
 interface Formatters {
   /** Formats a calendar date, or the local date of a timestamp: "23 Mar 2027". */
@@ -26,18 +27,13 @@ function createFormatters(language: InterfaceLanguage): Formatters {
     timeZone: 'UTC',
   });
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
+  // A cached `Intl.DateTimeFormat` keeps the time zone it was built in, so the current offset is applied per call.
   return {
-    formatDate: (isoValue) => dateFormat.format(getLocalTimeAsUtc(isoValue)),
-    formatDateTime: (timestamp) => dateTimeFormat.format(getLocalTimeAsUtc(timestamp)),
+    formatDate: (isoValue) => dateFormat.format(getLocalTimeAsUtc(parseISO(isoValue))),
+    formatDateTime: (timestamp) => dateTimeFormat.format(getLocalTimeAsUtc(parseISO(timestamp))),
     formatNumber: (value) =>
       Number.isInteger(value) && Math.abs(value) < MIN_GROUPED_INTEGER ? String(value) : numberFormat.format(value),
   };
-}
-
-/** A cached `Intl.DateTimeFormat` keeps the time zone it was built in, so the current offset is applied here. */
-function getLocalTimeAsUtc(isoValue: string): number {
-  const date = parseISO(isoValue);
-  return date.getTime() - date.getTimezoneOffset() * 60_000;
 }
 
 export function getFormatters(language: InterfaceLanguage): Formatters {

@@ -11,6 +11,7 @@ import { KEYWORD_CONCEPTS } from './findings/hasKeyword';
 import { getLabelTexts } from './matcher/getLabelTexts';
 import { tokenize } from './matcher/tokenize';
 import { SCORE_RULES } from './scoreRules';
+import { sumIngredientFactors } from './sumIngredientFactors';
 
 /** The concepts behind a factor's rule, each with the rule that explains it. One keyword factor can cover two keywords. */
 function listConceptRules(rule: RuleReference): [Concept, RuleReference][] {
@@ -32,10 +33,7 @@ export function findHighlights(product: Product, text: string, profile: Profile)
   const { factors } = computeScore(product, profile);
 
   function highlightIngredient({ start, end }: TextRange, rule: RuleReference): Highlight {
-    const ownFactors = factors.filter((factor) => factor.rule.kind === rule.kind && factor.rule.key === rule.key);
-    const points = ownFactors.reduce((total, factor) => total + factor.points, 0);
-    const profileFactor = ownFactors.find((factor) => factor.profile);
-    return { start, end, points, rule: profileFactor?.rule ?? rule, profile: profileFactor?.profile };
+    return { start, end, ...sumIngredientFactors(factors, rule) };
   }
 
   const conceptMatches = conceptMatcher.findMatches(source);

@@ -27,7 +27,7 @@ export function createAppStore(services: AppServices): AppStore {
 
   const persistence = createPersistence(services, storeAccess);
   const lookupQueue = createLookupQueue(services, storeAccess, persistence);
-  const notificationSync = createNotificationSync(services, storeAccess, persistence);
+  const notificationSync = createNotificationSync(services, storeAccess);
   const extraArgument: ThunkExtra = { services, persistence, lookupQueue, notificationSync };
 
   const store = configureStore({

@@ -37,3 +37,8 @@ export function countDaysUntil(date: CalendarDate, today: CalendarDate): number 
 export function countMonthsUntil(date: CalendarDate, today: CalendarDate): number {
   return differenceInMonths(toLocalDate(date), toLocalDate(today));
 }
+
+/** The instant whose UTC fields equal the fields of `instant` in the device's time zone. */
+export function getLocalTimeAsUtc(instant: Date): Date {
+  return new Date(instant.getTime() - instant.getTimezoneOffset() * 60_000);
+}

@@ -10,14 +10,13 @@ import { calendarDateSchema } from '../types/fields';
 import { DEFAULT_UNIT, type InventoryItem, type ItemDraft } from '../types/inventoryItem';
 import { TYPED_YEAR_RANGE } from './calendarDate';
 import type { InventoryGroup } from './inventoryGroups';
+import { AMBIGUOUS_NUMBER } from './typedLabel/parseAmount';
 
 /** The value of a date field that holds a partly typed date. */
 export const INVALID_DATE_INPUT = 'invalid';
 
 /** Digits, optionally with spaces between thousands or a zero fraction: "12", "1 000", "2,0". */
 const WHOLE_NUMBER = /^(\d+|\d{1,3}(\s\d{3})+)([.,]0{1,2})?$/;
-/** "1.000" is one in some regions and a thousand in others. */
-const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 type ErrorCode = 'nameRequired' | 'tooLong' | 'wholeNumber' | 'ambiguousNumber' | 'date';
 

@@ -13,6 +13,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { getAdditiveText } from '../../i18n/additiveText';
 import { computeScore } from '../../scoring/computeScore';
 import { listAdditives } from '../../scoring/listAdditives';
+import { sumIngredientFactors } from '../../scoring/sumIngredientFactors';
 import { getPointsTone } from '../../theme/ruleTone';
 import type { Product } from '../../types/product';
 import type { Profile } from '../../types/score';
@@ -31,17 +32,7 @@ const COLLAPSED_ROW_COUNT = 6;
 function listScoredAdditives(product: Product, profile: Profile): ScoredIngredient[] {
   const { factors } = computeScore(product, profile);
   return listAdditives(product)
-    .map((key): ScoredIngredient => {
-      const ownFactors = factors.filter((factor) => factor.rule.key === key);
-      return {
-        rule: ownFactors.find((factor) => factor.profile)?.rule ?? {
-          kind: 'additive',
-          key,
-          productType: getProductType(product),
-        },
-        points: ownFactors.reduce((total, factor) => total + factor.points, 0),
-      };
-    })
+    .map((key) => sumIngredientFactors(factors, { kind: 'additive', key, productType: getProductType(product) }))
     .sort((left, right) => left.points - right.points);
 }
 

@@ -1,9 +1,10 @@
 import { getLanguage, i18n } from '../../i18n';
+import { getUnitName } from '../../i18n/inventoryText';
 import { computeScore } from '../../scoring/computeScore';
 import type { CalendarDate } from '../../types/fields';
-import { UNITS } from '../../types/inventoryItem';
 import type { UserData } from '../../types/userData';
 import { formatBarcode } from '../../utils/barcode';
+import { getLocalTimeAsUtc } from '../../utils/calendarDate';
 import { formatCalendar, type AllDayEvent } from '../../utils/formatCalendar';
 import { formatCsv, type CsvRow } from '../../utils/formatCsv';
 import { getItemName, groupInventory } from '../../utils/inventoryGroups';
@@ -26,8 +27,7 @@ const INVENTORY_COLUMNS = [
 
 /** `YYYY-MM-DD HH:mm` in the current time zone, which spreadsheets read as a date in every locale. */
 function formatLocalTime(timestamp: string): string {
-  const date = new Date(timestamp);
-  return new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 16).replace('T', ' ');
+  return getLocalTimeAsUtc(new Date(timestamp)).toISOString().slice(0, 16).replace('T', ' ');
 }
 
 /** One row per scan, with the score that History displays. */
@@ -64,20 +64,19 @@ export async function formatHistoryCsv(data: UserData, regionTag: string | undef
 
 /** One row per item, so a product with several dates has several rows. */
 export function formatInventoryCsv(data: UserData, regionTag: string | undefined): string {
-  const rows = groupInventory(data.inventory).flatMap((group) => {
-    const unit = UNITS.find((candidate) => candidate === group.unit);
-    return group.items.map((item) => [
+  const rows = groupInventory(data.inventory).flatMap((group) =>
+    group.items.map((item) => [
       getItemName(group, selectProduct(data, group.barcode), getLanguage()),
       group.barcode && formatBarcode(group.barcode),
       item.quantity,
-      unit ? i18n.t(`inventory.units.${unit}`) : group.unit,
+      getUnitName(group.unit, i18n.t),
       group.threshold,
       item.expiryDate,
       item.warrantyEndDate,
       item.reminderLeadDays,
       item.notes,
-    ]);
-  });
+    ]),
+  );
   return formatCsv([INVENTORY_COLUMNS.map((column) => i18n.t(`backup.columns.${column}`)), ...rows], regionTag);
 }
 

@@ -3,7 +3,6 @@ import { Mutex } from 'async-mutex';
 import type { AppServices, Unsubscribe } from '../../types/appServices';
 import { userDataReplaced } from '../dataEvents';
 import { lowStockFlagsChanged, notificationIdsChanged } from '../inventory/inventorySlice';
-import type { Persistence } from '../persistence/createPersistence';
 import type { ActionListener, BackgroundWorker, StoreAccess } from '../storeTypes';
 import { createReconciler } from './createReconciler';
 
@@ -25,7 +24,6 @@ const isReconcilerAction = isAnyOf(notificationIdsChanged, lowStockFlagsChanged)
 export function createNotificationSync(
   { notificationScheduler: scheduler, device }: AppServices,
   store: StoreAccess,
-  _persistence: Persistence,
 ): NotificationSync {
   const reconciler = scheduler.isAvailable ? createReconciler(scheduler, store) : undefined;
   const mutex = new Mutex();

@@ -14,7 +14,7 @@ const UNIT_DIVISORS: Record<AmountUnit, Map<string, number>> = {
 
 const AMOUNT = /^[<≤~≈]? ?(\d+(?:[.,]\d*)?|[.,]\d+) ?(?:([a-zμ]+)\.?)?$/;
 /** "1,250" is 1.25 or 1250, depending on the writer's locale. */
-const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
+export const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const SPACED_THOUSANDS = /^(\d) (\d{3})/;
 /** The kJ figure of "1569 kJ / 375 kcal" or of "375 kcal / 1569 kJ". */
 const REDUNDANT_KILOJOULES = /^[\d., ]{1,9}kj[ /(]+|[/(] ?[\d., ]{1,9}kj\)?$|\)$/g;
